@@ -1,0 +1,10 @@
+export { Button } from './Button';
+export { Dialog, DialogButton } from './Dialog';
+export { Checkbox, Field, FileField, SelectField } from './fields';
+export { Form, type FormValues } from './Form';
+export { Card, Facts, Page, Row, Stat, Stats, TwoLines } from './Page';
+export { Queue } from './Queue';
+export { Chip, Empty, Loaded, Notice, Progress, StatusChip, type Tone } from './states';
+export { Table, type Column } from './Table';
+export { toast, Toasts } from './Toasts';
+export { count, formatTime } from './wording';

@@ -1,0 +1,3 @@
+import type { ConsolePage } from '../../layout/pages';
+
+export const cashPages: ConsolePage[] = [];
