@@ -162,7 +162,10 @@ describe('filling an order', () => {
         for (const { share, move } of [...parts, { share: 1, move: dec(1) }]) {
           if (limited && move.gt(1)) continue;
           const at = move.times(price).round(4);
-          if (outrunsHold(order, at)) return expect(limited || 'notional' in buy).toBe(false);
+          if (outrunsHold(order, at)) {
+            expect(limited || 'notional' in buy).toBe(false);
+            return;
+          }
           order = fill(order, roundUnits(remainingQty(order, at).times(share)), at);
           expect(dec(order.held).gte(0)).toBe(true);
         }
