@@ -6,6 +6,7 @@ import {
   dayInput,
   decimal,
   decimalInput,
+  done,
   id,
   idParams,
   instant,
@@ -52,15 +53,9 @@ const income = z.object({
 export type Income = z.output<typeof income>;
 
 const taxYearQuery = z.object({
-  year: z.coerce
-    .number()
-    .int()
-    .min(1970)
-    .max(2199)
-    .optional()
-    .meta({
-      description: 'The year in which the tax year starts. The default is the current one.',
-    }),
+  year: z.coerce.number().int().min(1970).max(2199).optional().meta({
+    description: 'The year in which the tax year starts. The default is the current one.',
+  }),
 });
 
 const taxYear = z.object({ year: z.int(), label: z.string(), from: day, to: day });
@@ -88,7 +83,7 @@ const distribution = z.object({
   payDate: day.nullable(),
   value: decimal,
   currency,
-  status: z.enum(['announced', 'entitled', 'posted']),
+  status: z.enum(['draft', 'announced', 'entitled', 'posted']),
   postedAt: instant.nullable(),
 });
 export type Distribution = z.output<typeof distribution>;
@@ -193,7 +188,7 @@ export const incomeCalls = defineCalls({
   declareDistribution: {
     method: 'POST',
     path: '/staff/distributions',
-    summary: 'Declare a dividend or a split',
+    summary: 'Declare a dividend or a split, as a draft to preview and post',
     access: 'console',
     body: newDistribution,
     reply: distribution,
@@ -207,10 +202,19 @@ export const incomeCalls = defineCalls({
     params: idParams,
     reply: distributionPreview,
   },
+  discardDistribution: {
+    method: 'DELETE',
+    path: '/staff/distributions/:id',
+    summary: 'Discard a draft',
+    access: 'console',
+    params: idParams,
+    reply: done,
+  },
   postDistribution: {
     method: 'POST',
     path: '/staff/distributions/:id/post',
-    summary: 'Credit every entitled holder who has not been credited yet',
+    summary:
+      'Post a draft: each entitled holder is credited once, on its date or now if that has passed',
     access: 'console',
     params: idParams,
     reply: distributionPreview,
