@@ -3,7 +3,7 @@ import { Inventory } from './Inventory';
 import { Portfolios } from './Portfolios';
 import { Rebalances } from './Rebalances';
 
-export const portfolioPages: ConsolePage[] = [
+export const portfoliosPages: ConsolePage[] = [
   {
     path: '/portfolios',
     component: Portfolios,
