@@ -18,7 +18,7 @@ import {
   secondFactor,
   textInput,
 } from './fields';
-import { targetType, transaction, transactionStatus } from './transactions';
+import { targetType, transaction } from './transactions';
 
 export const bankAccount = z.object({
   id,
@@ -111,12 +111,14 @@ const queuedTransfer = transaction.extend({
   region,
   accountName: z.string(),
   bankAccount: z.string().nullable(),
+  paymentId: id.nullable(),
+  batchId: id.nullable(),
 });
 export type QueuedTransfer = z.output<typeof queuedTransfer>;
 
 const queueQuery = pageQuery.extend({
   search: textInput(120, 0).optional(),
-  status: transactionStatus.optional(),
+  state: z.enum(['open', 'done', 'stopped', 'all']).default('open'),
   currency: currency.optional(),
 });
 export type QueueQuery = z.output<typeof queueQuery>;
