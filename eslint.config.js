@@ -41,6 +41,7 @@ export default defineConfig(
       'import/resolver': { node: { extensions: ['.ts', '.tsx'] } },
     },
     rules: {
+      'no-undef': 'off',
       eqeqeq: ['error', 'smart'],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       '@typescript-eslint/no-unused-vars': [

@@ -1,14 +1,30 @@
 import { z } from 'zod';
 import { settingsSchema } from '../settings';
 import { defineCalls } from './call';
-import { instant, instantInput } from './fields';
+import { instant, instantInput, listOf } from './fields';
 
 const clock = z.object({ now: instant });
 
 /** Every reply carries the business clock's time here, so that clients need not trust their own. */
 export const SERVER_TIME_HEADER = 'x-server-time';
 
+/** Something that waits for staff. `path` is the console page that deals with it, such as `/identity`. */
+const attentionItem = z.object({
+  label: z.string(),
+  count: z.int(),
+  path: z.string(),
+  urgent: z.boolean().optional(),
+});
+export type AttentionItem = z.output<typeof attentionItem>;
+
 export const platformCalls = defineCalls({
+  listAttention: {
+    method: 'GET',
+    path: '/staff/attention',
+    summary: 'What needs staff today',
+    access: 'console',
+    reply: listOf(attentionItem),
+  },
   getPlatform: {
     method: 'GET',
     path: '/platform',

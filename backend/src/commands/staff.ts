@@ -1,0 +1,5 @@
+import type { Command } from 'commander';
+
+export function addStaffCommands(program: Command): void {
+  program.command('staff');
+}

@@ -1,0 +1,5 @@
+import type { Command } from 'commander';
+
+export function addStatementCommands(program: Command): void {
+  program.command('statement');
+}

@@ -1,0 +1,5 @@
+import type { Feature, Wiring } from '../../runtime/feature';
+
+export function identityFeature(_wiring: Wiring): Feature {
+  return {};
+}
