@@ -30,9 +30,9 @@ function operation(operationId: string, call: Call): ZodOpenApiOperationObject {
     tags: [call.path.split('/')[1] ?? ''],
     security: security(call),
     requestParams: {
-      path: call.params,
-      query: call.query,
-      header: call.idempotencyKey && z.object({ 'Idempotency-Key': key }),
+      ...(call.params && { path: call.params }),
+      ...(call.query && { query: call.query }),
+      ...(call.idempotencyKey && { header: z.object({ 'Idempotency-Key': key }) }),
     },
     requestBody: requestBody(call),
     responses: {
