@@ -1,10 +1,25 @@
+import { formatNumber } from '@wealth/domain/format';
 import { useEffect, useRef } from 'react';
 import { Link, NavLink, Route, Routes, useLocation } from 'react-router';
-import { Empty, Page } from '../kit';
+import { Chip, Empty, Page } from '../kit';
 import { pages } from '../pages';
 import { SignedInStaff } from '../pages/identity';
 import { Brand, PlatformClock } from './Brand';
 import { SECTIONS } from './pages';
+import { useAttention } from './useAttention';
+
+function Waiting({ path }: { path: string }) {
+  const items = useAttention().data?.items.filter((item) => item.path.split('?')[0] === path) ?? [];
+  const total = items.reduce((sum, { count }) => sum + count, 0);
+  if (!total) return null;
+  const isUrgent = items.some(({ urgent, count }) => urgent && count > 0);
+  // Today says the same in words.
+  return (
+    <span aria-hidden>
+      <Chip tone={isUrgent ? 'caution' : 'neutral'}>{formatNumber(total)}</Chip>
+    </span>
+  );
+}
 
 function Sidebar() {
   return (
@@ -20,6 +35,7 @@ function Sidebar() {
                 sidebar?.section === section && (
                   <NavLink key={path} to={path} end={path === '/'}>
                     {sidebar.label}
+                    <Waiting path={path} />
                   </NavLink>
                 ),
             )}

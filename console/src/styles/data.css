@@ -162,3 +162,26 @@ td .button {
   min-height: 28px;
   font-size: 0.8125rem;
 }
+
+.tiles {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(240px, 1fr));
+  gap: 12px;
+  margin: 0;
+  padding: 0;
+  list-style: none;
+}
+.tile {
+  display: grid;
+  gap: 4px;
+  align-content: start;
+  height: 100%;
+  color: inherit;
+  text-decoration: none;
+}
+.tile:hover {
+  border-color: var(--action);
+}
+.sidebar nav .chip {
+  padding-block: 0;
+}
