@@ -232,6 +232,22 @@ export const identityCalls = defineCalls({
     body: z.object({ reason: textInput(500) }),
     reply: kycRecord,
   },
+  listAuditLog: {
+    method: 'GET',
+    path: '/staff/audit-log',
+    summary: 'What staff did and viewed, newest first',
+    access: 'console',
+    query: pageQuery.extend({ search: textInput(80, 0).optional() }),
+    reply: listOf(
+      z.object({
+        seq: z.int(),
+        staffEmail: z.string(),
+        action: z.string(),
+        subject: z.string().nullable(),
+        at: instant,
+      }),
+    ),
+  },
   createSandboxInvestor: {
     method: 'POST',
     path: '/sandbox/investors',

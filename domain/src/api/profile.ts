@@ -35,12 +35,6 @@ const session = z.object({
 
 const recoveryCodes = z.object({ recoveryCodes: z.array(z.string()) });
 
-const leavingBlocker = z.object({
-  accountId: id.nullable(),
-  description: z.string().meta({ example: 'First home holds S$1,250.00' }),
-});
-export type LeavingBlocker = z.output<typeof leavingBlocker>;
-
 const supportRequest = z.object({
   id,
   region,
@@ -151,7 +145,7 @@ export const profileCalls = defineCalls({
     path: '/me/approval-key',
     summary: 'Exchange a code for a key that approves actions from this device',
     access: 'investor',
-    body: z.object({ code: oneTimeCode }),
+    body: z.object({ secondFactor: z.object({ code: oneTimeCode }, 'Enter the 6-digit code.') }),
     reply: z.object({ approvalKey: z.string() }),
   },
   removeApprovalKey: {
@@ -166,7 +160,7 @@ export const profileCalls = defineCalls({
     path: '/deletion-request',
     summary: 'What blocks deletion or a change of region, and when my data would be purged',
     access: 'investor',
-    reply: z.object({ blockers: z.array(leavingBlocker), retentionYears: z.int(), purgeOn: day }),
+    reply: z.object({ blockers: z.array(z.string()), retentionYears: z.int(), purgeOn: day }),
   },
   requestDeletion: {
     method: 'POST',
