@@ -1,14 +1,21 @@
-import type { ReactNode } from 'react';
 import type { ConsolePage } from '../../layout/pages';
+import { IdentityChecks } from './IdentityChecks';
+import { Outbox } from './Outbox';
+import { SupportInbox } from './SupportInbox';
+import './identity.css';
 
-export const identityPages: ConsolePage[] = [];
+export { SessionGate, SignedInStaff } from './Session';
 
-/** Shows the console to signed-in staff, and the sign-in page to anyone else. */
-export function SessionGate({ children }: { children: ReactNode }) {
-  return children;
-}
-
-/** The foot of the sidebar: who is signed in, and the way out. */
-export function SignedInStaff() {
-  return null;
-}
+export const identityPages: ConsolePage[] = [
+  {
+    path: '/identity',
+    component: IdentityChecks,
+    sidebar: { section: 'Customers', label: 'Identity checks' },
+  },
+  {
+    path: '/support',
+    component: SupportInbox,
+    sidebar: { section: 'Customers', label: 'Support' },
+  },
+  { path: '/outbox', component: Outbox, sidebar: { section: 'Admin', label: 'Mail outbox' } },
+];
