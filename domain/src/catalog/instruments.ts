@@ -4,6 +4,9 @@ import { FUNDS } from './funds';
 import { REITS } from './reits';
 import stocks from './stocks.json';
 
+/** The finer of the two ticks that SGX gives ETFs, so that every real price is on it. */
+export const SGX_ETF_TICK = '0.001';
+
 /** For the server, which seeds its tables from here. The app asks the API, and bundles none of it. */
 export interface BundledInstrument {
   symbol: string;
@@ -13,6 +16,7 @@ export interface BundledInstrument {
   sector: string;
   /** Other names that people search by. */
   keywords?: string;
+  fixedTick?: string;
 }
 
 export const BUNDLED_INSTRUMENTS: readonly BundledInstrument[] = [
@@ -26,6 +30,7 @@ export const BUNDLED_INSTRUMENTS: readonly BundledInstrument[] = [
     market,
     kind: 'etf' as const,
     sector: factSheet.holds,
+    ...(market === 'SG' && { fixedTick: SGX_ETF_TICK }),
   })),
   ...REITS.map(({ symbol, name, sector }) => ({
     symbol,
