@@ -1,0 +1,11 @@
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+
+// The default cache is shared by every checkout on the machine.
+config.cacheStores = ({ FileStore }) => [
+  new FileStore({ root: path.join(__dirname, '../.cache/metro') }),
+];
+
+module.exports = config;

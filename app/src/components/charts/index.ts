@@ -1,0 +1,2 @@
+export { BarChart, type Bar } from './BarChart';
+export { LineChart, type Series } from './LineChart';

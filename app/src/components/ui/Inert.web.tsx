@@ -1,0 +1,13 @@
+import type { InertProps } from './Inert';
+
+export function Inert({ when, children }: InertProps) {
+  return (
+    <div
+      inert={when}
+      aria-hidden={when}
+      style={{ position: 'absolute', inset: 0, display: 'flex', overflow: 'clip' }}
+    >
+      {children}
+    </div>
+  );
+}

@@ -1,0 +1,15 @@
+export async function toFormPart(file: { uri: string }): Promise<Blob> {
+  return (await fetch(file.uri)).blob();
+}
+
+export async function shareFile(
+  name: string,
+  mimeType: string,
+  content: string | Uint8Array<ArrayBuffer>,
+): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([content], { type: mimeType }));
+  link.download = name;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
+}

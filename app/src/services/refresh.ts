@@ -1,0 +1,18 @@
+import { reloadWatched } from '../store/cache';
+import { usePreferences } from '../store/preferences';
+import { updateUser, useSession } from '../store/session';
+import { request } from './api/client';
+
+export async function refreshPlatform(): Promise<void> {
+  const { mode } = await request('getPlatform', {});
+  usePreferences.setState({ isSandbox: mode === 'sandbox' });
+}
+
+export async function refreshUser(): Promise<void> {
+  if (useSession.getState().token) await updateUser(await request('getMe', {}));
+}
+
+/** Fetches the user and all that the screen in front shows. Each read reports its own failure. */
+export async function refreshScreen(): Promise<void> {
+  await Promise.allSettled([refreshUser(), reloadWatched()]);
+}
