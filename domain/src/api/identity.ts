@@ -152,7 +152,6 @@ export const identityCalls = defineCalls({
     reply: z.object({
       record: kycRecord.nullable(),
       riskAnswers: z.array(z.int()).nullable(),
-      user,
     }),
   },
   submitKyc: {

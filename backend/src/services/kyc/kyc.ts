@@ -115,7 +115,6 @@ export async function readKyc(ctx: Ctx, user: User): Promise<ReplyOf<'getKyc'>> 
     .where('userId', '=', user.id)
     .executeTakeFirst();
   return {
-    user,
     record: (await currentKyc(ctx, user.id)) ?? null,
     riskAnswers: risk?.answers ?? null,
   };
