@@ -1,10 +1,10 @@
 import type { Routes } from '../../navigation/types';
-import { UnbuiltScreen } from '../../navigation/UnbuiltScreen';
+import { OnboardingScreen } from './OnboardingScreen';
 
 export type OnboardingParams = {
   Onboarding: undefined;
 };
 
 export const onboardingRoutes: Routes<OnboardingParams> = {
-  Onboarding: { path: 'onboarding', access: 'investor', screen: UnbuiltScreen },
+  Onboarding: { path: 'onboarding', access: 'investor', screen: OnboardingScreen },
 };

@@ -1,10 +1,10 @@
 import type { Routes } from '../../navigation/types';
-import { UnbuiltScreen } from '../../navigation/UnbuiltScreen';
+import { QueuesScreen } from './QueuesScreen';
 
 export type StaffParams = {
   Queues: undefined;
 };
 
 export const staffRoutes: Routes<StaffParams> = {
-  Queues: { path: 'queues', access: 'staff', screen: UnbuiltScreen },
+  Queues: { path: 'queues', access: 'staff', screen: QueuesScreen },
 };
