@@ -8,10 +8,10 @@ import { themedStyles, useTheme } from '../../context/theme';
 
 /** A climb with its dips, on a 100 by 100 box, passing through each of the goals. */
 const CLIMB =
-  'M0 92 C8 92 12 84 20 85 S30 78 38 74 S50 78 56 68 S60 56 66 52 S76 54 81 38 S87 20 91 16 S97 8 100 4';
+  'M0 94 C8 94 12 87 20 88 S30 81 38 78 S50 82 56 73 S62 61 68 58 S78 58 83 40 S88 20 91 16 S97 8 100 4';
 const GOALS = [
-  { icon: 'home', left: '38%', top: '74%' },
-  { icon: 'school', left: '66%', top: '52%' },
+  { icon: 'home', left: '38%', top: '78%' },
+  { icon: 'school', left: '68%', top: '58%' },
   { icon: 'sunny', left: '91%', top: '16%' },
 ] as const;
 const MARKER = 34;

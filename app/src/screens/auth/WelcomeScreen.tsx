@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, ListCard, ListRow, Row, Screen, Stack } from '../../components/ui';
+import { Banner, Button, ListCard, ListRow, Screen, Stack } from '../../components/ui';
 import { useForm } from '../../hooks/useForm';
 import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
@@ -69,24 +69,22 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
     <Screen title="">
       <WelcomeHero />
       <DemoEntrance />
-      <RegionField hideLabel {...form.field('region')} />
+      <RegionField {...form.field('region')} />
       <EmailField {...form.field('email')} />
       <PasswordField {...form.field('password')} onSubmitEditing={signIn} />
       {notice ? <Banner tone="loss" message={notice} /> : null}
-      <Stack gap="xs">
+      <Stack gap="sm">
         <Button label={t('auth.welcome.signIn')} busy={form.isSending} onPress={signIn} />
-        <Row spread wrap gap="none">
-          <Button
-            variant="quiet"
-            label={t('auth.welcome.forgot')}
-            onPress={() => navigation.navigate('ForgotPassword')}
-          />
-          <Button
-            variant="quiet"
-            label={t('auth.welcome.signUp')}
-            onPress={() => navigation.navigate('SignUp')}
-          />
-        </Row>
+        <Button
+          variant="secondary"
+          label={t('auth.welcome.signUp')}
+          onPress={() => navigation.navigate('SignUp')}
+        />
+        <Button
+          variant="quiet"
+          label={t('auth.welcome.forgot')}
+          onPress={() => navigation.navigate('ForgotPassword')}
+        />
       </Stack>
     </Screen>
   );

@@ -49,7 +49,7 @@ export function likelyRegion(): Region {
   return timeZone === REGIONS.HK.timeZone ? 'HK' : 'SG';
 }
 
-export function RegionField(field: FieldBinding<Region> & { hint?: string; hideLabel?: boolean }) {
+export function RegionField(field: FieldBinding<Region> & { hint?: string }) {
   const { t } = useTranslation();
   const options = REGION_CODES.map((value) => ({ value, label: REGIONS[value].name }));
   return <Segmented label={t('auth.region')} hideLabel={false} options={options} {...field} />;

@@ -5,12 +5,12 @@ import { Button, ChoiceList, ConfirmSheet, Screen, Text } from '../../components
 import { useUser } from '../../context/user';
 import { useRead } from '../../hooks/useRead';
 import { useWrite } from '../../hooks/useWrite';
-import type { ScreenProps } from '../../navigation/types';
 import { showToast } from '../../services/toast';
 import { updateUser } from '../../store/session';
+import { KycBanner } from '../identity/KycBanner';
 import { Blockers } from './Blockers';
 
-export function RegionScreen({ navigation }: ScreenProps<'Region'>) {
+export function RegionScreen() {
   const { t } = useTranslation();
   const current = useUser().region;
   const leaving = useRead('getLeaving', {});
@@ -24,7 +24,6 @@ export function RegionScreen({ navigation }: ScreenProps<'Region'>) {
     setConfirming(false);
     if (!user) return;
     showToast(t('profile.region.done', { name }));
-    navigation.goBack();
     await updateUser(user);
   }
 
@@ -58,6 +57,7 @@ export function RegionScreen({ navigation }: ScreenProps<'Region'>) {
             value={region}
             onChange={setRegion}
           />
+          <KycBanner />
           <Blockers tone="caution" title={t('profile.region.blocked')} blockers={blockers} />
           <ConfirmSheet
             isOpen={isConfirming}

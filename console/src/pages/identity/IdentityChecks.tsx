@@ -35,15 +35,21 @@ function IdPhoto({ check }: { check: KycCheck }) {
   return (
     <Loaded read={read}>
       {(photo) => (
-        <img
-          className="id-photo"
-          alt={`${ID_TYPE_NAMES[check.idType]} sent by ${check.legalName}`}
-          ref={(image) => {
+        <a
+          target="_blank"
+          title="Open at full size"
+          ref={(link) => {
             const url = URL.createObjectURL(photo);
-            image?.setAttribute('src', url);
+            link?.setAttribute('href', url);
+            link?.querySelector('img')?.setAttribute('src', url);
             return () => URL.revokeObjectURL(url);
           }}
-        />
+        >
+          <img
+            className="id-photo"
+            alt={`${ID_TYPE_NAMES[check.idType]} sent by ${check.legalName}`}
+          />
+        </a>
       )}
     </Loaded>
   );
@@ -93,9 +99,10 @@ function Decision({ check, close }: { check: KycCheck; close: () => void }) {
           hint="The number itself is not stored. Type it to compare it with the one given."
         />
       </Form>
-      <Button variant="danger" onClick={() => setRejecting(true)}>
-        Reject with a reason
-      </Button>
+      <div className="row between other-outcome">
+        <span className="subtle">Does something not match?</span>
+        <Button onClick={() => setRejecting(true)}>Reject with a reason</Button>
+      </div>
     </>
   );
 }

@@ -18,3 +18,8 @@
   margin-top: auto;
   overflow-wrap: anywhere;
 }
+
+.other-outcome {
+  padding-top: 16px;
+  border-top: 1px solid var(--hairline);
+}
