@@ -62,6 +62,14 @@ export async function findChallenge<Kind extends Purpose>(
   id: string,
   ...purposes: Kind[]
 ): Promise<OpenChallenge<Kind> | undefined> {
+  // A change of password locks the credentials and then the challenges, so the order is the same here.
+  await ctx.db
+    .selectFrom('credentials')
+    .innerJoin('challenges', 'challenges.userId', 'credentials.userId')
+    .select('credentials.userId')
+    .where('idHash', '=', sha256(id))
+    .forUpdate('credentials')
+    .execute();
   const row = await ctx.db
     .selectFrom('challenges')
     .select(['userId', 'isAnswered', 'details'])

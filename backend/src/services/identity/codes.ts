@@ -32,6 +32,7 @@ async function countWrongCode(ctx: Ctx, credentials: Credentials, field: string)
   const { userId } = credentials;
   const wrongCodes = credentials.wrongCodes + 1;
   const left = WRONG_CODES_TO_LOCK - wrongCodes;
+  ctx.log.info({ userId, locks: left === 0 }, 'A wrong code was entered');
   if (left > 0) {
     await updateCredentials(ctx, userId, { wrongCodes });
     const message = `That code is not right. ${left === 1 ? '1 try' : `${left} tries`} left.`;

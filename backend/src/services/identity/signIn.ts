@@ -64,7 +64,10 @@ async function withPassword<Result>(
     ['password', deviceId ?? email],
   ] as const;
   for (const [limit, subject] of limits) await limitAttempts(ctx, limit, subject);
-  if (!(await passwordMatches(found?.passwordHash, password)) || !found) throw wrongPassword();
+  if (!(await passwordMatches(found?.passwordHash, password)) || !found) {
+    ctx.log.info({ userId: found?.userId }, 'A wrong password was entered');
+    throw wrongPassword();
+  }
   for (const [limit, subject] of limits) await refundAttempt(ctx, limit, subject);
 
   return inTransaction(ctx, async (ctx) => {
