@@ -3,6 +3,7 @@ import { instant, symbolInput } from './fields';
 import { MAX_QUOTED_SYMBOLS, quote } from './market';
 
 export const SOCKET_PATH = '/api/stream';
+export const HEARTBEAT_MS = 25_000;
 
 /** Close codes are 4000 plus the HTTP status that the same refusal has in a call. */
 export const SOCKET_CLOSE = { badMessage: 4400, signedOut: 4401, forbidden: 4403 } as const;

@@ -47,7 +47,7 @@ async function recordDayPrices(ctx: Ctx, ticks: Tick[]): Promise<void> {
     from ${rowsAs('p', points, { symbol: 'text', slot: 'float8', asOf: 'timestamptz', price: 'numeric' })}
     order by symbol, slot
     on conflict (symbol, slot) do update set as_of = excluded.as_of, price = excluded.price
-    where d.as_of <= excluded.as_of
+    where d.as_of <= excluded.as_of and (d.as_of, d.price) <> (excluded.as_of, excluded.price)
   `.execute(ctx.db);
 }
 

@@ -1,0 +1,78 @@
+import { BUNDLED_INSTRUMENTS } from '@wealth/domain/catalog/instruments';
+import type { Ctx } from '../../runtime/context';
+import { readInstruments, type Catalogue, type ListedInstrument } from './instruments';
+
+interface Entry {
+  instrument: ListedInstrument;
+  /** The exchange's code without punctuation, so that "brk b" finds BRK.B. */
+  code: string;
+  /** Each word follows a space. */
+  name: string;
+  /** The name, with a bundled instrument's keywords and sector. */
+  words: string;
+  /** Bundled instruments are the well-known ones, and keep their order. */
+  fame: number;
+}
+
+interface Query {
+  symbol: string;
+  code: string;
+  phrase: string;
+  words: string[];
+}
+
+const UNKNOWN = Number.MAX_SAFE_INTEGER;
+const BUNDLED = new Map(BUNDLED_INSTRUMENTS.map((each, fame) => [each.symbol, { ...each, fame }]));
+const indexes = new WeakMap<Catalogue, Entry[]>();
+
+function wordsOf(text: string): string[] {
+  const plain = text.normalize('NFKD').replace(/[\p{M}'’]/gu, '');
+  return plain.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+function spaced(text: string): string {
+  return ` ${wordsOf(text).join(' ')}`;
+}
+
+function indexOf(catalogue: Catalogue): Entry[] {
+  const index =
+    indexes.get(catalogue) ??
+    [...catalogue.values()]
+      .map((instrument) => {
+        const { keywords = '', sector = '', fame = UNKNOWN } = BUNDLED.get(instrument.symbol) ?? {};
+        const name = spaced(instrument.name).replace(/^ the /, ' ');
+        const words = spaced(`${instrument.name} ${keywords} ${sector}`);
+        return { instrument, code: wordsOf(instrument.code).join(''), name, words, fame };
+      })
+      .sort((a, b) => a.fame - b.fame || a.code.length - b.code.length);
+  indexes.set(catalogue, index);
+  return index;
+}
+
+/** Lower is better; null is no match. */
+function rankOf({ instrument, code, name, words, fame }: Entry, query: Query): number | null {
+  if (instrument.symbol === query.symbol) return 0;
+  if (code === query.code) return 1;
+  const tier = fame === UNKNOWN ? 4 : 2;
+  if (code.startsWith(query.code) || name.startsWith(query.phrase)) return tier;
+  if (query.words.every((word) => words.includes(word))) return tier + 1;
+  return query.code.length > 2 && name.includes(query.code) ? 6 : null;
+}
+
+/** Every match of a symbol or a name, best first. It runs in memory. */
+export async function searchInstruments(ctx: Ctx, typed: string): Promise<ListedInstrument[]> {
+  const words = wordsOf(typed);
+  if (words.length === 0) return [];
+  const query = {
+    symbol: typed.toUpperCase(),
+    code: words.join(''),
+    phrase: spaced(typed),
+    words: words.map((word) => ` ${word}`),
+  };
+  const ranks: ListedInstrument[][] = [];
+  for (const entry of indexOf(await readInstruments(ctx))) {
+    const rank = rankOf(entry, query);
+    if (rank !== null) (ranks[rank] ??= []).push(entry.instrument);
+  }
+  return ranks.flat();
+}
