@@ -1,17 +1,17 @@
 import { BRAND } from '@wealth/domain/brand';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 import { BrandMark, Icon, Row, Stack, Text } from '../../components/ui';
-import { CORNER, SPACE } from '../../constants/theme';
+import { COLUMN, CORNER, SPACE } from '../../constants/theme';
 import { themedStyles, useTheme } from '../../context/theme';
 
 /** A climb with its dips, on a 100 by 100 box, passing through each of the goals. */
 const CLIMB =
-  'M0 94 C8 94 12 87 20 88 S30 81 38 78 S50 82 56 73 S62 61 68 58 S78 58 83 40 S88 20 91 16 S97 8 100 4';
+  'M0 94 C8 94 12 87 20 88 S30 81 38 78 S52 83 59 74 S67 61 73 59 S81 54 85 38 S88 20 91 16 S97 8 100 4';
 const GOALS = [
   { icon: 'home', left: '38%', top: '78%' },
-  { icon: 'school', left: '68%', top: '58%' },
+  { icon: 'school', left: '73%', top: '59%' },
   { icon: 'sunny', left: '91%', top: '16%' },
 ] as const;
 const MARKER = 34;
@@ -19,8 +19,10 @@ const MARKER = 34;
 function Climb() {
   const styles = useStyles();
   const { colors } = useTheme();
+  // On a phone it runs from edge to edge; on a wide screen it keeps to the column.
+  const overhang = useWindowDimensions().width < COLUMN.maxWidth ? -SPACE.lg : 0;
   return (
-    <View aria-hidden style={styles.climb}>
+    <View aria-hidden style={[styles.climb, { left: overhang, right: overhang }]}>
       <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
         <Defs>
           <LinearGradient id="under" x1="0" y1="0" x2="0" y2="1">
@@ -65,7 +67,7 @@ export function WelcomeHero() {
 
 const useStyles = themedStyles((colors) => ({
   hero: { paddingBottom: 76 },
-  climb: { position: 'absolute', left: -SPACE.lg, right: -SPACE.lg, bottom: 0, height: 170 },
+  climb: { position: 'absolute', bottom: 0, height: 170 },
   marker: {
     position: 'absolute',
     width: MARKER,
