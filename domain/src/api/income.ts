@@ -9,7 +9,6 @@ import {
   done,
   id,
   idParams,
-  instant,
   listOf,
   pageQuery,
   symbolInput,
@@ -19,7 +18,7 @@ import { dividend, payoutMode, portfolio } from './portfolios';
 import { transaction } from './transactions';
 
 /** `id` is the payout's transaction. */
-const payout = transaction.extend({ bankLabel: z.string().nullable() });
+const payout = transaction.extend({ bankLabel: z.string() });
 export type Payout = z.output<typeof payout>;
 
 const incomeTotals = z.object({ gross: decimal, tax: decimal, net: decimal });
@@ -33,6 +32,8 @@ export type IncomeMonth = z.output<typeof incomeMonth>;
 
 const income = z.object({
   portfolioId: id,
+  name: z.string(),
+  status: portfolio.shape.status,
   currency,
   payoutMode,
   payoutBankId: id.nullable(),
@@ -84,7 +85,6 @@ const distribution = z.object({
   value: decimal,
   currency,
   status: z.enum(['draft', 'announced', 'entitled', 'posted']),
-  postedAt: instant.nullable(),
 });
 export type Distribution = z.output<typeof distribution>;
 
@@ -102,6 +102,8 @@ export const newDistribution = z.object({
   payDate: dayInput.optional(),
   value: decimalInput({ places: 8, min: '0.00000001', max: '100000' }),
 });
+
+export type NewDistribution = z.output<typeof newDistribution>;
 
 export const incomeCalls = defineCalls({
   getIncomeTerms: {
@@ -147,6 +149,7 @@ export const incomeCalls = defineCalls({
       ...incomeTotals.shape,
       dividends: z.array(dividend),
       canResend: z.boolean(),
+      canChangeBank: z.boolean(),
     }),
   },
   resendPayout: {
@@ -218,6 +221,5 @@ export const incomeCalls = defineCalls({
     access: 'console',
     params: idParams,
     reply: distributionPreview,
-    idempotencyKey: 'optional',
   },
 });

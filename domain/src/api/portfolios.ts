@@ -58,6 +58,9 @@ export const portfolio = z.object({
   payoutMode: payoutMode.nullable(),
   payoutBankId: id.nullable(),
   allocation: z.array(allocationTarget).meta({ description: 'The targets in force.' }),
+  chosenAllocation: z
+    .array(allocationTarget)
+    .meta({ description: "The user's own weights, which a glide path may have lowered since." }),
   themes: z.array(z.string()),
   createdAt: instant,
 });
@@ -142,10 +145,12 @@ export const portfolioDetail = portfolio.extend({
   returnPct: figure,
   twrPct: figure,
   mwrPct: figure,
+  mwrIsYearly: z.boolean(),
   holdings: z.array(holding),
   assets: z
     .array(z.object({ assetKey: z.string(), targetPct: z.int(), weightPct: figure }))
     .meta({ description: 'Holdings against targets, by the keys of `allocation`.' }),
+  cash: decimal.meta({ description: 'All that is not in funds or held for a withdrawal.' }),
   cashAwaitingInvestment: decimal,
   withdrawing: decimal.meta({ description: 'Promised to withdrawals that are not yet paid.' }),
   incomeWaiting: decimal.meta({ description: 'Gathered for payout, and not part of `value`.' }),

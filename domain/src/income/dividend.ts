@@ -1,4 +1,13 @@
-import { dec, roundCash, type Decimal, type DecimalLike } from '../money';
+import {
+  cash,
+  CURRENCIES,
+  dec,
+  roundCash,
+  sum,
+  type Currency,
+  type Decimal,
+  type DecimalLike,
+} from '../money';
 
 export interface Income {
   gross: Decimal;
@@ -23,4 +32,18 @@ export function convertIncome(income: Income, rate: DecimalLike): Income {
 /** US-listed payers are taxed at source, and SGX-listed ones are not. */
 export function withholdingPct(market: 'SG' | 'US', usTaxPct: string): string {
   return market === 'US' ? usTaxPct : '0.00';
+}
+
+type IncomeLike = Record<keyof Income, DecimalLike>;
+
+export function totalIncome(incomes: readonly IncomeLike[]): Record<keyof Income, string> {
+  const total = (part: keyof Income): string => cash(sum(incomes.map((income) => income[part])));
+  return { gross: total('gross'), tax: total('tax'), net: total('net') };
+}
+
+export function totalsByCurrency(incomes: readonly (IncomeLike & { currency: Currency })[]) {
+  return CURRENCIES.flatMap((currency) => {
+    const some = incomes.filter((income) => income.currency === currency);
+    return some.length > 0 ? { currency, count: some.length, ...totalIncome(some) } : [];
+  });
 }

@@ -114,7 +114,10 @@ export function planRebalance(stakes: readonly Stake[], spareCash: Decimal): Tra
   );
 }
 
-export function afterTrades(stakes: readonly Stake[], trades: readonly Trade[]): Stake[] {
+export function afterTrades<Held extends Pick<Stake, 'symbol' | 'units'>>(
+  stakes: readonly Held[],
+  trades: readonly Trade[],
+): Held[] {
   return stakes.map((stake) => {
     const made = trades.find(({ symbol }) => symbol === stake.symbol);
     return made ? { ...stake, units: stake.units.plus(made.units) } : stake;

@@ -9,7 +9,6 @@ import {
   DialogButton,
   Facts,
   Form,
-  formatTime,
   Loaded,
   Notice,
   Page,
@@ -35,7 +34,7 @@ export function DistributionPage() {
 }
 
 function Preview({ preview }: { preview: DistributionPreview }) {
-  const { status, exDate, payDate, postedAt, totals } = preview;
+  const { status, exDate, payDate, totals } = preview;
   return (
     <>
       {status !== 'posted' && (
@@ -52,7 +51,6 @@ function Preview({ preview }: { preview: DistributionPreview }) {
             'Ex-date': formatDay(exDate),
             'Pay date': payDate && formatDay(payDate),
             Entitled: `${count(preview.holders, 'account')}, holding ${formatNumber(preview.units)} units`,
-            Credited: postedAt && formatTime(postedAt),
           }}
         />
       </Card>
