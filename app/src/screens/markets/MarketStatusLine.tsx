@@ -4,6 +4,7 @@ import { formatInstant } from '@wealth/domain/format';
 import { closeInstant, marketDay } from '@wealth/domain/market/calendar';
 import { useTranslation } from 'react-i18next';
 import { Icon, Row, Stack, Text } from '../../components/ui';
+import { SPACE } from '../../constants/theme';
 import { useTimeZone } from '../../context/user';
 import { useToday } from '../../hooks/useServerNow';
 
@@ -49,7 +50,7 @@ export function MarketStatusTile({ hours }: { hours: MarketHours }) {
         <Icon name="ellipse" size={8} tone={TONES[hours.state]} />
         <Text variant="label">{t(`markets.status.named.${hours.state}`, { market })}</Text>
       </Row>
-      <Text variant="caption" tone="subtle">
+      <Text variant="caption" tone="subtle" style={{ marginLeft: SPACE.lg }}>
         {useNextChange(hours)}
       </Text>
     </Stack>

@@ -148,7 +148,7 @@ function Chart({ instrument, chart, quote, range, period }: ChartProps) {
         ...(isDay && chart.baseline ? [previousClose] : []),
       ]}
       formatValue={(value) => formatPrice(value.toFixed(4), currency)}
-      formatAxis={(value) => formatNumber(value.toFixed(4), Math.min(places, 2))}
+      formatAxis={(value) => formatNumber(value.toFixed(4), places)}
       formatX={(x) =>
         isDay ? wallClock(new Date(x), userZone).time : formatDay(dayOf(x), axisStyle)
       }

@@ -26,7 +26,7 @@ export const QuoteRow = memo(function QuoteRow({ instrument }: { instrument: Quo
   );
   return (
     <ListRow
-      leading={<SymbolTile name={name} />}
+      leading={<SymbolTile name={name} kind={instrument.kind} />}
       title={symbol}
       subtitle={
         <Text variant="caption" tone="subtle" numberOfLines={1} style={{ maxWidth: '100%' }}>

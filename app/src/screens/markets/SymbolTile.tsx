@@ -1,16 +1,19 @@
+import type { InstrumentKind } from '@wealth/domain/market/markets';
 import { View } from 'react-native';
-import { Text } from '../../components/ui';
+import { IconTile, Text } from '../../components/ui';
 import { CORNER } from '../../constants/theme';
 import { themedStyles } from '../../context/theme';
 
-/** Stands where a logo would: the first letters of the instrument's name. */
-export function SymbolTile({ name }: { name: string }) {
+/** Stands where a logo would: a company's initials, or the sign of a fund or a REIT. */
+export function SymbolTile({ name, kind = 'stock' }: { name: string; kind?: InstrumentKind }) {
+  const styles = useStyles();
+  if (kind !== 'stock') return <IconTile name={kind === 'etf' ? 'layers' : 'business'} />;
   const [first = '', second] = name.replace(/^The /, '').match(/[\p{L}\p{N}]+/gu) ?? [];
   const isInitials = first.length <= 4 && first === first.toUpperCase();
   const hasSecondWord = second && !/^(Inc|Corp|Ltd|Limited|Company|com|s$|N$)/.test(second);
   const letters = isInitials ? first : first.charAt(0) + (hasSecondWord ? second.charAt(0) : '');
   return (
-    <View aria-hidden style={useStyles().tile}>
+    <View aria-hidden style={styles.tile}>
       <Text
         variant={letters.length > 2 ? 'tiny' : 'strong'}
         tone="action"

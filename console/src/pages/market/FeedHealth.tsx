@@ -73,7 +73,7 @@ function MarketHealth({ health }: { health: Health['markets'][number] }) {
       )}
       {missingCloses.length > 0 && (
         <Notice tone="caution">
-          No close for {formatDay(health.expectedCloseDate)}, so dealing waits in:{' '}
+          Portfolios wait for the close of {formatDay(health.expectedCloseDate)} from{' '}
           {missingCloses.join(', ')}.
         </Notice>
       )}
