@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { transferArrivesOn, withdrawalArrivesOn } from '../src/funding/arrival';
+import { arrivesOn } from '../src/funding/arrival';
 import { bankAccountInput, isSameName } from '../src/funding/bankAccount';
 import { crc16, payNowPayload } from '../src/funding/payNow';
 import { isReference, makeReference, referenceFinder } from '../src/funding/reference';
@@ -9,8 +9,8 @@ const SEEDED = { seed: 2027, numRuns: 40 };
 const KEYBOARD = [...'ABCDEFGHIJKLMNOPQRSTUVWXYZ0123456789'];
 
 const anyReference = fc
-  .infiniteStream(fc.noBias(fc.nat()))
-  .map((numbers) => makeReference((limit) => numbers.next().value % limit));
+  .array(fc.noBias(fc.nat()), { minLength: 9, maxLength: 9 })
+  .map(([...numbers]) => makeReference((limit) => (numbers.pop() ?? 0) % limit));
 
 function replacements(reference: string) {
   return [...reference].flatMap((_, at) =>
@@ -133,11 +133,15 @@ describe('arrival dates', () => {
   const thursdayBeforeEaster = new Date('2027-03-25T03:00:00Z');
 
   it('skip holidays and weekends', () => {
-    expect(transferArrivesOn(thursdayBeforeEaster, 'SG', 'SGD')).toBe('2027-03-29');
+    expect(arrivesOn(thursdayBeforeEaster, 'SG', { currency: 'SGD' })).toBe('2027-03-29');
   });
 
   it('allow time to sell, and to send a foreign currency', () => {
-    expect(withdrawalArrivesOn(thursdayBeforeEaster, 'SG', 'SGD', 'portfolio')).toBe('2027-03-31');
-    expect(withdrawalArrivesOn(thursdayBeforeEaster, 'SG', 'USD', 'portfolio')).toBe('2027-04-02');
+    expect(arrivesOn(thursdayBeforeEaster, 'SG', { currency: 'SGD', sellingDays: 2 })).toBe(
+      '2027-03-31',
+    );
+    expect(arrivesOn(thursdayBeforeEaster, 'SG', { currency: 'USD', sellingDays: 2 })).toBe(
+      '2027-04-02',
+    );
   });
 });

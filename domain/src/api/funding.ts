@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { verificationCodeInput } from '../funding/bankAccount';
-import { MINIMUM_DEPOSIT } from '../funding/limits';
 import { FREQUENCIES } from '../recurrence';
 import { defineCalls } from './call';
 import {
@@ -49,6 +48,24 @@ export const transferDetails = z.object({
 });
 export type TransferDetails = z.output<typeof transferDetails>;
 
+const houseAccount = z.object({
+  region,
+  currency,
+  payee: z.string(),
+  bankName: z.string(),
+  bankCode: z.string(),
+  accountNumber: z.string(),
+  swift: z.string().nullable(),
+  uen: z.string().nullable(),
+  abaBank: z.string().nullable(),
+  abaUserId: z.string().nullable(),
+});
+export type HouseAccount = z.output<typeof houseAccount>;
+
+function optionalCode(shape: RegExp, message: string) {
+  return z.string(message).trim().toUpperCase().regex(shape, message).nullable().default(null);
+}
+
 const conversion = z.object({
   fromAmount: decimal,
   fromCurrency: currency,
@@ -63,13 +80,13 @@ export const fundingAccount = z.object({
   id,
   type: targetType,
   name: z.string(),
-  balances: z.array(z.object({ currency, withdrawable: decimal.nullable() })),
+  balances: z.array(z.object({ currency, withdrawable: decimal })),
   transferCurrencies: z.array(currency),
   fixedDeposit: decimal.nullable().meta({ description: 'The amount that it waits for, if any.' }),
   noDepositsReason: z.string().nullable(),
-  noWithdrawalsReason: z.string().nullable(),
+  lockedUntil: day.nullable(),
   isFlexi: z.boolean(),
-  withdrawalArrivesOn: day,
+  sellingDays: z.int().meta({ description: 'Business days that raising the cash takes.' }),
 });
 export type FundingAccount = z.output<typeof fundingAccount>;
 
@@ -79,7 +96,8 @@ const movement = transaction.extend({
   counterpartName: z.string().nullable(),
   bankAccountId: id.nullable(),
   announcedAmount: decimal.nullable().meta({ description: 'Where another amount arrived.' }),
-  isEstimate: z.boolean().meta({ description: 'The amount is known once the holdings are sold.' }),
+  isSelling: z.boolean().meta({ description: 'The amount is known once the holdings are sold.' }),
+  soldAt: instant.nullable(),
   conversion: conversion.nullable(),
   transferDetails: transferDetails.nullable(),
   canCancel: z.boolean(),
@@ -97,6 +115,7 @@ export const recurringDeposit = z.object({
   dayOfRun: z.int(),
   status: z.enum(['active', 'paused']),
   nextRunDate: day,
+  runsOn: day.meta({ description: 'The next run, moved to a business day.' }),
   sourceId: id.nullable().meta({ description: 'The Flexi account; null for a standing order.' }),
   sourceName: z.string().nullable(),
   reference: z.string().nullable(),
@@ -132,6 +151,7 @@ const hasAmountOrAll = [
   { path: ['amount'] as string[], error: 'Enter an amount or choose all, but not both.' },
 ] as const;
 
+export const MINIMUM_DEPOSIT = '1.00';
 export const depositAmount = cashInput(MINIMUM_DEPOSIT);
 
 export const fundingCalls = defineCalls({
@@ -341,12 +361,36 @@ export const fundingCalls = defineCalls({
     body: z.object({ reason: textInput(200) }),
     reply: transaction,
   },
+  listHouseAccounts: {
+    method: 'GET',
+    path: '/staff/house-accounts',
+    summary: "The operator's own bank accounts",
+    access: 'console',
+    reply: listOf(houseAccount).extend({ canEdit: z.boolean() }),
+  },
+  setHouseAccount: {
+    method: 'PUT',
+    path: '/staff/house-accounts/:region/:currency',
+    summary: "Set the operator's bank account for a region and currency",
+    access: 'console',
+    params: z.object({ region, currency }),
+    body: z.object({
+      payee: textInput(140),
+      bankName: textInput(70),
+      bankCode: textInput(60),
+      accountNumber: textInput(60),
+      swift: optionalCode(/^[A-Z]{6}[A-Z0-9]{2}([A-Z0-9]{3})?$/, 'Use 8 or 11 letters and digits.'),
+      uen: optionalCode(/^[A-Z0-9]{9,13}$/, 'Use 9 to 13 letters and digits.'),
+      abaBank: optionalCode(/^[A-Z]{3}$/, 'Use the 3 letters that the bank gives, like CBA.'),
+      abaUserId: optionalCode(/^\d{6}$/, 'Use the 6 digits that the bank gives.'),
+    }),
+    reply: houseAccount,
+  },
   sendSandboxTransfer: {
     method: 'POST',
     path: '/sandbox/transfers',
     summary: "A transfer arrives from the investor's bank and is matched",
     access: 'sandbox',
-    idempotencyKey: 'optional',
     body: z.object({ reference: textInput(140), amount: cashInput(), currency }),
     reply: transaction.pick({ id: true, status: true, amount: true, currency: true }),
   },

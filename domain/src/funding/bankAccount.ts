@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { textInput } from '../api/fields';
+import { Refusal } from '../refusal';
 import type { Region } from '../regions';
 
 export const MAX_BANK_ACCOUNTS = 3;
@@ -62,9 +62,22 @@ export function bankAccountInput(region: Region) {
   const { codeDigits, codeMessage, numberDigits } = BANK_FORMATS[region];
   const { min, max } = numberDigits;
   return z.object({
-    holderName: textInput(140).optional(),
     bankCode: digitsInput(codeDigits, codeDigits, codeMessage),
     accountNumber: digitsInput(min, max, `Enter an account number of ${min} to ${max} digits.`),
+  });
+}
+
+interface BankDetails {
+  bankCode: string;
+  accountNumber: string;
+}
+
+export function readBankDetails(region: Region, typed: BankDetails): BankDetails {
+  const { data, error } = bankAccountInput(region).safeParse(typed);
+  if (data) return data;
+  const [issue] = error.issues;
+  throw new Refusal('bad_bank_details', issue?.message ?? error.message, {
+    field: issue?.path.join('.'),
   });
 }
 
@@ -80,6 +93,7 @@ export function formatBsb(bankCode: string): string {
 }
 
 export function bankName(region: Region, bankCode: string): string {
+  if (/^0+$/.test(bankCode)) return 'Sandbox Bank';
   if (region === 'AU') return `BSB ${formatBsb(bankCode)}`;
   return BANK_FORMATS[region].banks[bankCode] ?? `Bank ${bankCode}`;
 }
