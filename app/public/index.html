@@ -21,9 +21,17 @@
         overflow: hidden;
         background: #f8fafc;
         -webkit-font-smoothing: antialiased;
+        text-rendering: geometricPrecision;
       }
       #root {
         display: flex;
+      }
+      /* Focusing a field in a sliding sheet would scroll the sheet's frame. */
+      [data-layer] > div {
+        overflow: clip !important;
+      }
+      input {
+        text-rendering: inherit;
       }
       /* A field's frame shows its focus. */
       input,

@@ -5,6 +5,7 @@ import { WEIGHT } from './fonts';
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24 } as const;
 export const CORNER = { control: 12, card: 16, hero: 20, round: 999 } as const;
 export const TOUCH_TARGET = 48;
+export const SLIDE_MS = 220;
 
 /** The centred column that all content sits in. */
 export const COLUMN = {

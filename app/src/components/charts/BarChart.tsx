@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../context/theme';
 import { Stack } from '../ui/Layout';
-import { AxisLabel, Legend, Plot, Readout, useWidth, type ChartProps } from './Plot';
+import { AxisLabel, Legend, Plot, Readout, usePlotArea, type ChartProps } from './Plot';
 import { valueScale } from './scale';
 import { barPath } from './shapes';
 
@@ -14,6 +14,8 @@ export interface Bar {
   value: number;
   /** Drawn pale, as for an estimate. */
   pale?: boolean;
+  /** A pale part on top of `value`. */
+  paleValue?: number;
 }
 
 interface BarChartProps extends ChartProps {
@@ -23,45 +25,48 @@ interface BarChartProps extends ChartProps {
   color?: string;
 }
 
-/** Keeps the bars clear of the grid's labels. */
-const GUTTER = 48;
 const LABEL_WIDTH = 44;
 
 export function BarChart(props: BarChartProps) {
   const { bars, legend, formatValue, height = 160 } = props;
   const { colors } = useTheme();
   const color = props.color ?? colors.gain;
-  const [width, onLayout] = useWidth();
   const [pointed, setPointed] = useState(-1);
 
-  const values = bars.map(({ value }) => value);
+  const values = bars.map(({ value, paleValue = 0 }) => value + paleValue);
   const scale = valueScale(values, height, true);
-  const slot = Math.max(1, width - GUTTER) / Math.max(1, bars.length);
+  const { labels, width, onLayout } = usePlotArea(scale, props);
+  const slot = Math.max(1, width) / Math.max(1, bars.length);
   const barWidth = Math.min(28, slot * 0.64);
-  const centreOf = (index: number): number => GUTTER + slot * (index + 0.5);
-  const shapes = bars.map(({ value, pale }, index) => ({
-    path: barPath(centreOf(index) - barWidth / 2, barWidth, scale.toY(value), scale.toY(0)),
-    color,
-    opacity: pale ? 0.35 : 1,
-  }));
+  const centreOf = (index: number): number => slot * (index + 0.5);
+  const shapes = bars.flatMap(({ value, pale, paleValue = 0 }, index) => {
+    const upTo = (top: number): string =>
+      barPath(centreOf(index) - barWidth / 2, barWidth, scale.toY(top), scale.toY(0));
+    const whole = { path: upTo(value + paleValue), color, opacity: 0.35 };
+    return pale ? [whole] : [whole, { path: upTo(value), color }];
+  });
   const labelEvery = Math.ceil(LABEL_WIDTH / slot);
   const bar = bars[pointed];
+
+  function partsOf({ value, pale, paleValue }: Bar) {
+    const main = { label: legend?.[pale ? 'pale' : 'solid'], value: formatValue(value) };
+    if (!paleValue) return [main];
+    return [...(value ? [main] : []), { label: legend?.pale, value: formatValue(paleValue) }];
+  }
 
   return (
     <Stack gap="sm" onLayout={onLayout}>
       <Plot
-        {...props}
-        {...{ shapes, scale, width, height }}
-        onPoint={(x = 0) => setPointed(Math.floor((x - GUTTER) / slot))}
+        summary={props.summary}
+        {...{ shapes, scale, labels, width, height }}
+        onPoint={(x = -1) => setPointed(Math.floor(x / slot))}
       >
         {bar && (
           <Readout
             x={centreOf(pointed)}
             plotWidth={width}
             title={bar.title ?? bar.label}
-            lines={[
-              { label: legend?.[bar.pale ? 'pale' : 'solid'], value: formatValue(bar.value) },
-            ]}
+            lines={partsOf(bar)}
           />
         )}
       </Plot>

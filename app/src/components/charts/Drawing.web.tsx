@@ -1,8 +1,15 @@
-import { lazy } from 'react';
+import { deferred } from '../ui/deferred';
+import type { DrawingProps } from './shapes';
 
 // Skia's WebAssembly is several times the size of the app, so it loads with the first chart.
-export const Drawing = lazy(async () => {
-  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web/LoadSkiaWeb');
-  await LoadSkiaWeb({ locateFile: (file) => `/${file}` });
-  return import('./SkiaDrawing');
-});
+// Skia's own loader is passed over because it remembers a failure for good.
+export const Drawing = deferred<DrawingProps>(
+  async () => {
+    const { default: startCanvasKit } = await import('canvaskit-wasm/full');
+    Object.assign(globalThis, {
+      CanvasKit: await startCanvasKit({ locateFile: (file) => `/${file}` }),
+    });
+    return (await import('./SkiaDrawing')).default;
+  },
+  ({ fallback }) => fallback,
+);

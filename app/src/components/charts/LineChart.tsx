@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../context/theme';
 import { Row, Stack } from '../ui/Layout';
-import { AxisLabel, Legend, Plot, Readout, useWidth } from './Plot';
+import { AxisLabel, Legend, Plot, Readout, usePlotArea } from './Plot';
 import type { ChartProps, LegendEntry } from './Plot';
 import { valueScale } from './scale';
 import { linePath, type Position, type Shape } from './shapes';
@@ -40,23 +40,26 @@ export function LineChart(props: LineChartProps) {
   const { x, series, band, target, xEnd, fromZero, formatX, formatValue, onScrub } = props;
   const { height = 180, formatPoint = formatX } = props;
   const { colors } = useTheme();
-  const [width, onLayout] = useWidth();
   const [pointed, setPointed] = useState<number>();
   const start = x[0] ?? 0;
   const end = Math.max(xEnd ?? start, x.at(-1) ?? start);
 
-  const { lines, scale, lefts, shapes } = useMemo(() => {
+  const scale = useMemo(() => {
+    const plotted = [...series.map(({ values }) => values), band?.low, band?.high, target?.value];
+    return valueScale(
+      plotted.flatMap((values) => values ?? []),
+      height,
+      fromZero,
+    );
+  }, [series, band, target, height, fromZero]);
+  const { labels, width, onLayout } = usePlotArea(scale, props);
+
+  const { lines, lefts, shapes } = useMemo(() => {
     const lines = series.map(({ look = 'area', color, ...line }) => ({
       ...line,
       look,
       color: color ?? (look === 'dashed' ? colors.subtleText : colors.action),
     }));
-    const plotted = [...lines.map(({ values }) => values), band?.low, band?.high, target?.value];
-    const scale = valueScale(
-      plotted.flatMap((values) => values ?? []),
-      height,
-      fromZero,
-    );
     const lefts = x.map((at) => INSET + ((at - start) / (end - start || 1)) * (width - 2 * INSET));
     const level = (value: number): Position[] => [0, width].map((at) => [at, scale.toY(value)]);
     const trace = (values: readonly number[]): Position[] =>
@@ -81,8 +84,8 @@ export function LineChart(props: LineChartProps) {
       }
       shapes.push({ path, color, dashed, strokeWidth: dashed ? 1.5 : 2 });
     }
-    return { lines, scale, lefts, shapes };
-  }, [x, series, band, target, start, end, fromZero, width, height, colors]);
+    return { lines, lefts, shapes };
+  }, [x, series, band, target, start, end, scale, width, height, colors]);
 
   function point(at: number | undefined): void {
     const distances = at === undefined ? [] : lefts.map((left) => Math.abs(left - at));
@@ -135,10 +138,10 @@ export function LineChart(props: LineChartProps) {
 
   return (
     <Stack gap="sm" onLayout={onLayout}>
-      <Plot {...props} {...{ shapes, scale, width, height }} onPoint={point}>
+      <Plot summary={props.summary} {...{ shapes, scale, labels, width, height }} onPoint={point}>
         {pointed !== undefined && pointed < x.length && marks(pointed)}
       </Plot>
-      <Row spread aria-hidden>
+      <Row spread aria-hidden style={{ width }}>
         {[...new Set(axis)].map((text) => (
           <AxisLabel key={text} text={text} />
         ))}

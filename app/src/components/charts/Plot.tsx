@@ -1,8 +1,8 @@
-import { Suspense, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { CORNER, SPACE, TABULAR } from '../../constants/theme';
 import { themedStyles } from '../../context/theme';
+import { ScrubArea } from '../gestures';
 import { ErrorBoundary } from '../ui/ErrorBoundary';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -20,14 +20,29 @@ export interface ChartProps {
   height?: number;
 }
 
-/** The width that the chart was given, kept while its screen is hidden. */
-export function useWidth(): [number, (event: LayoutChangeEvent) => void] {
-  const [width, setWidth] = useState(0);
-  return [width, ({ nativeEvent }) => setWidth((before) => nativeEvent.layout.width || before)];
+const CHARACTER_WIDTH = 6.8;
+
+/** The grid's labels, and the width that they leave for the drawing. */
+export function usePlotArea(scale: ValueScale, { formatValue, formatAxis }: ChartProps) {
+  const [fullWidth, setFullWidth] = useState(0);
+  const shortLabels = scale.ticks.map((tick) => (formatAxis ?? formatValue)(tick));
+  // A narrow range needs the full form to tell its grid lines apart.
+  const areDistinct = new Set(shortLabels).size === shortLabels.length;
+  const labels = areDistinct ? shortLabels : scale.ticks.map((tick) => formatValue(tick));
+  const gutter = SPACE.sm + CHARACTER_WIDTH * Math.max(0, ...labels.map(({ length }) => length));
+  return {
+    labels,
+    width: Math.max(0, Math.floor(fullWidth - gutter)),
+    // A hidden screen measures 0.
+    onLayout: ({ nativeEvent }: LayoutChangeEvent) =>
+      setFullWidth((before) => nativeEvent.layout.width || before),
+  };
 }
 
-interface PlotProps extends DrawingProps, Omit<ChartProps, 'height'> {
+interface PlotProps extends DrawingProps {
+  summary: string;
   scale: ValueScale;
+  labels: string[];
   /** Where the finger or the pointer is, and undefined once it has left. */
   onPoint(x: number | undefined): void;
   children?: ReactNode;
@@ -35,24 +50,9 @@ interface PlotProps extends DrawingProps, Omit<ChartProps, 'height'> {
 
 /** The grid, the drawing and the touch handling that all charts share. */
 export function Plot(props: PlotProps) {
-  const { shapes, width, height, scale, summary, formatValue, formatAxis, onPoint } = props;
+  const { shapes, width, height, scale, labels, summary, onPoint } = props;
   const styles = useStyles();
-  const follow = ({ x }: { x: number }): void => onPoint(x);
-  const leave = (): void => onPoint(undefined);
-  const gesture = Gesture.Simultaneous(
-    Gesture.Pan()
-      .runOnJS(true)
-      .activeOffsetX([-4, 4])
-      .onBegin(follow)
-      .onUpdate(follow)
-      .onFinalize(leave),
-    Gesture.Hover().runOnJS(true).onUpdate(follow).onFinalize(leave),
-  );
 
-  // A narrow range needs the full form to tell its grid lines apart.
-  const shortLabels = scale.ticks.map((tick) => (formatAxis ?? formatValue)(tick));
-  const areDistinct = new Set(shortLabels).size === shortLabels.length;
-  const labels = areDistinct ? shortLabels : scale.ticks.map((tick) => formatValue(tick));
   const fallback = (
     <Text variant="caption" tone="subtle" align="center" style={styles.fallback}>
       {summary}
@@ -60,33 +60,33 @@ export function Plot(props: PlotProps) {
   );
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View accessible role="img" aria-label={summary} style={{ height }}>
-        <View style={styles.layer}>
-          <ErrorBoundary fallback={() => fallback}>
-            {scale.ticks.map((tick) => (
-              <View key={tick} style={[styles.gridLine, { top: scale.toY(tick) }]} />
-            ))}
-            <Suspense>{width > 0 && <Drawing {...{ shapes, width, height }} />}</Suspense>
-            {scale.ticks.map((tick, index) => (
-              <AxisLabel key={tick} left={0} top={scale.toY(tick) - 16} text={labels[index]} />
-            ))}
-          </ErrorBoundary>
-          {props.children}
-        </View>
+    <View accessible role="img" aria-label={summary} style={{ width, height }}>
+      <View style={styles.layer}>
+        {scale.ticks.map((tick, index) => (
+          <View key={tick} style={[styles.gridLine, { top: scale.toY(tick) }]}>
+            <View style={styles.gridLabel}>
+              <AxisLabel text={labels[index]} />
+            </View>
+          </View>
+        ))}
+        <ErrorBoundary fallback={() => fallback}>
+          {width > 0 && <Drawing {...{ shapes, width, height, fallback }} />}
+        </ErrorBoundary>
+        {props.children}
       </View>
-    </GestureDetector>
+      <ScrubArea onPoint={onPoint} />
+    </View>
   );
 }
 
-export function AxisLabel({ text, ...at }: { text?: string; left?: number; top?: number }) {
+export function AxisLabel({ text }: { text?: string }) {
   return (
     <Text
       variant="tiny"
       tone="subtle"
-      maxFontSizeMultiplier={1.2}
+      maxFontSizeMultiplier={1.1}
       numberOfLines={1}
-      style={[TABULAR, at.top !== undefined && { position: 'absolute', ...at }]}
+      style={TABULAR}
     >
       {text}
     </Text>
@@ -156,9 +156,9 @@ const useStyles = themedStyles((colors) => ({
     left: 0,
     right: 0,
     height: 1,
-    opacity: 0.7,
     backgroundColor: colors.hairline,
   },
+  gridLabel: { position: 'absolute', left: '100%', top: -7, width: 140, paddingLeft: SPACE.sm },
   cursor: { position: 'absolute', top: 0, bottom: 0, width: 1, backgroundColor: colors.subtleText },
   readout: {
     position: 'absolute',

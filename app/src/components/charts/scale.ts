@@ -4,10 +4,10 @@ export interface ValueScale {
   toY(value: number): number;
 }
 
-const HEADROOM = 20;
+const HEADROOM = 6;
 const STEPS = [1, 2, 2.5, 5, 10];
 
-/** Maps values onto a plot's height, with room above for a grid line's label. */
+/** Maps values onto a plot's height, with a margin above and below. */
 export function valueScale(
   values: readonly number[],
   height: number,

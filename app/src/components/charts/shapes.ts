@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 /** One thing for Skia to draw. */
 export interface Shape {
   /** SVG path data, in the chart's own points. */
@@ -15,6 +17,8 @@ export interface DrawingProps {
   shapes: Shape[];
   width: number;
   height: number;
+  /** Shown if Skia cannot be loaded. */
+  fallback?: ReactNode;
 }
 
 export type Position = readonly [x: number, y: number];

@@ -1,14 +1,18 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { COLUMN, SPACE } from '../../constants/theme';
+import { useOpenSheets } from '../../context/sheet';
+import { useDismissKey } from '../../hooks/useDismissKey';
+import { useIsInFront } from '../../hooks/useIsInFront';
 import { usePreferences } from '../../store/preferences';
 import { useSandboxControls } from '../../store/sandbox';
 import { IconButton } from './Button';
 import { Chip } from './Chip';
 import { Row, Stack } from './Layout';
+import { ConfirmSheet } from './Sheet';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
@@ -20,6 +24,8 @@ export interface ScreenHeaderProps {
   headerRight?: ReactNode;
   /** Replaces going back, as between the steps of one screen. */
   onBack?(): void;
+  /** Going back asks first, since what was typed would be lost. Usually `form.isDirty`. */
+  unsaved?: boolean;
 }
 
 export function useIsTab(): boolean {
@@ -36,13 +42,21 @@ function SandboxBadge() {
   );
 }
 
-export function ScreenHeader({ title, subtitle, headerRight, onBack }: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle, headerRight, onBack, unsaved }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const route = useRoute();
   const isTab = useIsTab();
   const isFirst = isTab || navigation.getState()?.routes[0]?.key === route.key;
-  const goBack = onBack ?? (isFirst ? undefined : navigation.goBack);
+  const [isAsking, setAsking] = useState(false);
+  const leave = unsaved ? () => setAsking(true) : navigation.goBack;
+  const goBack = onBack ?? (isFirst ? undefined : leave);
+
+  // Android's back button and iOS's swipe would otherwise leave the screen at once.
+  const ownsBack = Boolean(goBack && (onBack ?? unsaved));
+  const isCovered = useOpenSheets(({ ids }) => ids.length > 0);
+  useDismissKey(useIsInFront() && ownsBack && !isCovered, () => goBack?.());
+  useEffect(() => navigation.setOptions({ gestureEnabled: !ownsBack }), [navigation, ownsBack]);
 
   return (
     <Row gap="xs" style={[COLUMN, styles.header]}>
@@ -69,6 +83,16 @@ export function ScreenHeader({ title, subtitle, headerRight, onBack }: ScreenHea
           {headerRight}
         </Row>
       ) : null}
+      <ConfirmSheet
+        destructive
+        isOpen={isAsking}
+        onClose={() => setAsking(false)}
+        title={t('common.unsaved.title')}
+        message={t('common.unsaved.message')}
+        confirmLabel={t('common.unsaved.discard')}
+        cancelLabel={t('common.unsaved.keep')}
+        onConfirm={navigation.goBack}
+      />
     </Row>
   );
 }

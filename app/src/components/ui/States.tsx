@@ -1,15 +1,10 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { DimensionValue } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import { Animated, Platform, type DimensionValue } from 'react-native';
 import { CORNER, SPACE, type Tone } from '../../constants/theme';
 import { useTheme } from '../../context/theme';
 import type { Read } from '../../hooks/useRead';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import type { CallFailure } from '../../services/api/failure';
 import { Button, type Action } from './Button';
 import { IconTile, type IconName } from './Icon';
@@ -18,14 +13,17 @@ import { Text } from './Text';
 
 export function Skeleton({ height = 72, width }: { height?: number; width?: DimensionValue }) {
   const { colors } = useTheme();
-  const opacity = useSharedValue(0.6);
-  useEffect(
-    () => opacity.set(withRepeat(withTiming(0.25, { duration: 800 }), -1, true)),
-    [opacity],
-  );
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const isStill = useReducedMotion();
+  const [opacity] = useState(() => new Animated.Value(0.6));
+  useEffect(() => {
+    const fadeTo = (toValue: number) =>
+      Animated.timing(opacity, { toValue, duration: 800, useNativeDriver: Platform.OS !== 'web' });
+    const pulse = Animated.loop(Animated.sequence([fadeTo(0.25), fadeTo(0.6)]));
+    if (!isStill) pulse.start();
+    return pulse.stop;
+  }, [opacity, isStill]);
   const shape = { height, width, borderRadius: CORNER.card, backgroundColor: colors.hairline };
-  return <Animated.View style={[shape, pulse]} />;
+  return <Animated.View style={[shape, { opacity }]} />;
 }
 
 export function Skeletons({ heights }: { heights: readonly number[] }) {

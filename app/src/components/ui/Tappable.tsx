@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { tapFeedback } from '../../services/device/haptics';
 
 interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {

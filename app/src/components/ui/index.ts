@@ -1,3 +1,4 @@
+export { Slider } from '../gestures';
 export { Banner } from './Banner';
 export { BrandMark } from './BrandMark';
 export { Button, IconButton, PillAction, type Action } from './Button';
@@ -14,7 +15,6 @@ export { QrCode } from './QrCode';
 export { CopyRow, DetailRow, ListRow } from './Rows';
 export { Screen } from './Screen';
 export { ConfirmSheet, Sheet } from './Sheet';
-export { Slider } from './Slider';
 export { EmptyState, FailureState, Loaded, Skeleton, Skeletons } from './States';
 export { SummaryCard } from './SummaryCard';
 export { Tappable } from './Tappable';

@@ -16,6 +16,12 @@ export const common = {
   copy: 'Copy {{label}}',
   copied: '{{label}} copied',
   identityFirst: 'Your identity comes first',
+  unsaved: {
+    title: 'Leave without saving?',
+    message: 'What you entered here will be lost.',
+    discard: 'Discard',
+    keep: 'Keep editing',
+  },
   tabs: {
     Home: 'Home',
     Goals: 'Goals',

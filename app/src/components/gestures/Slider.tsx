@@ -5,8 +5,8 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 import { CORNER, TOUCH_TARGET } from '../../constants/theme';
 import { themedStyles, useTheme } from '../../context/theme';
 import { tapFeedback } from '../../services/device/haptics';
-import { Row } from './Layout';
-import { Text } from './Text';
+import { Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
 
 interface SliderProps {
   label: string;

@@ -1,0 +1,3 @@
+export { ScrubArea } from './ScrubArea';
+export { SheetPanel } from './SheetPanel';
+export { Slider } from './Slider';
