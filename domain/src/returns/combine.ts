@@ -1,6 +1,12 @@
-import type { Day } from '../days';
 import type { Currency } from '../money';
-import { MOVE_NAMES, MOVE_SIGNS, noMoves, type DailyValue, type Moves } from './dailyValue';
+import {
+  MOVE_NAMES,
+  MOVE_SIGNS,
+  noMoves,
+  type CalendarDay,
+  type DailyValue,
+  type Moves,
+} from './dailyValue';
 import { convertCents, type Cents, type Rate } from './exact';
 import { rateAt, type MarketHistory } from './marketHistory';
 import { Unpriced } from './positions';
@@ -76,7 +82,7 @@ export function combine(
   books: readonly Book[],
   currency: Currency,
   market: MarketHistory,
-  days: readonly { day: Day; endsAt: number }[],
+  days: readonly CalendarDay[],
 ): DailyValue[] {
   const readers = books.map<Reader>((book) => ({
     ...book,

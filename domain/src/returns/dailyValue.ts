@@ -79,6 +79,12 @@ export function netFlow(moves: Partial<Moves> | null): Cents {
   return deposits + transfersIn + conversions - withdrawals - transfersOut - payouts;
 }
 
+/** A user's day, and its last instant in epoch ms. */
+export interface CalendarDay {
+  day: Day;
+  endsAt: number;
+}
+
 /** One day of an account in one currency, or of several accounts together. */
 export interface DailyValue {
   day: Day;

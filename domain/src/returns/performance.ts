@@ -1,6 +1,13 @@
-import type { Breakdown, Performance, PerformancePoint, Range, Returns } from '../api/tracking';
-import { addMonths, type Day } from '../days';
+import type {
+  Breakdown,
+  Performance,
+  PerformancePoint,
+  PerformanceQuery,
+  Returns,
+} from '../api/tracking';
+import { addDays, addMonths, type Day } from '../days';
 import { percent, percentOf } from '../money';
+import { Refusal } from '../refusal';
 import { addMoves, netFlow, noMoves, type DailyValue, type Moves } from './dailyValue';
 import { fromCents, type Cents } from './exact';
 import { DAYS_IN_YEAR, moneyWeighted, type CashFlow } from './xirr';
@@ -19,9 +26,14 @@ export interface Period {
 
 const RANGE_MONTHS = { '1M': 1, '6M': 6, '1Y': 12 } as const;
 
-export function periodOf(range: Range, today: Day): Period {
-  const openingDay = range === 'All' ? null : addMonths(today, -RANGE_MONTHS[range]);
-  return { openingDay, lastDay: today };
+export function periodOf({ range, from, to }: PerformanceQuery, today: Day): Period {
+  const lastDay = to && to < today ? to : today;
+  if (from && from > lastDay) {
+    const message = 'Choose a first day that is neither after the last nor in the future.';
+    throw new Refusal('empty_period', message, { field: 'from' });
+  }
+  if (from) return { openingDay: addDays(from, -1), lastDay };
+  return { openingDay: range === 'All' ? null : addMonths(lastDay, -RANGE_MONTHS[range]), lastDay };
 }
 
 function worthOf(day: DailyValue | undefined, scope: Scope): Cents {
@@ -149,7 +161,7 @@ export function performanceOf(
   let invested = 0;
   history.slice(0, end).forEach((day, index) => {
     invested += investedBy(day.moves, scope);
-    if (index < firstPlotted || !maxPoints) return;
+    if (index < firstPlotted) return;
     if (!isPlotted(index - firstPlotted, end - firstPlotted, maxPoints)) return;
     const value = fromCents(worthOf(day, scope));
     points.push({ date: day.day, value, invested: fromCents(invested) });

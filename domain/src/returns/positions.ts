@@ -15,6 +15,15 @@ import { indexAt, rateAt, type MarketHistory } from './marketHistory';
 /** A figure cannot be given, because a price or a rate that it needs has never been known. */
 export class Unpriced extends Error {}
 
+export function unlessUnpriced<Result>(work: () => Result): Result | null {
+  try {
+    return work();
+  } catch (error) {
+    if (error instanceof Unpriced) return null;
+    throw error;
+  }
+}
+
 /** A balance, or a change to one. `amount` is cents for a currency, and millionths for units. */
 export interface AssetAmount {
   asset: string;

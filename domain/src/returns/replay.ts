@@ -6,6 +6,7 @@ import {
   countMove,
   netFlow,
   noMoves,
+  type CalendarDay,
   type Carry,
   type Moves,
   type StoredDay,
@@ -32,8 +33,7 @@ export interface ReplayInput {
   carry: Carry | null;
   /** Everything after `openingAt`, in time order. */
   postings: readonly Posting[];
-  /** Each with its last instant. */
-  days: readonly { day: Day; endsAt: number }[];
+  days: readonly CalendarDay[];
   /** Prices for the end of the last day, in place of closes. */
   quoted?: ReadonlyMap<string, Level>;
 }

@@ -1,5 +1,7 @@
-import type { Feature, Wiring } from '../../runtime/feature';
+import { trackingRoutes } from '../../routes/tracking';
+import type { Feature } from '../../runtime/feature';
+import { dailyValuesJob } from '../../services/tracking/dailyValues';
 
-export function trackingFeature(_wiring: Wiring): Feature {
-  return {};
+export function trackingFeature(): Feature {
+  return { routes: trackingRoutes, jobs: [dailyValuesJob] };
 }
