@@ -88,13 +88,23 @@ export function addVerifiedBankAccount(
   });
 }
 
+export async function legalNameOf(ctx: Ctx, userId: string): Promise<string | null> {
+  const row = await ctx.db
+    .selectFrom('legalNames')
+    .select('legalName')
+    .where('userId', '=', userId)
+    .executeTakeFirst();
+  return row?.legalName ?? null;
+}
+
 export function addBankAccount(
   ctx: Ctx,
-  { id: userId, region, legalName }: Pick<User, 'id' | 'region'> & { legalName: string },
+  { id: userId, region }: Pick<User, 'id' | 'region'>,
   typed: Omit<Payee, 'holderName'> & { holderName?: string | undefined },
 ): Promise<StoredBankAccount> {
   return inTransaction(ctx, async (ctx) => {
     const { bankCode, accountNumber } = readBankDetails(region, typed);
+    const legalName = (await legalNameOf(ctx, userId)) ?? '';
     const { holderName = legalName } = typed;
     if (!isSameName(holderName, legalName)) {
       throw new Refusal('not_your_name', `The account must be in your legal name, ${legalName}.`, {

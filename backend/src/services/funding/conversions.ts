@@ -7,12 +7,17 @@ import { Refusal } from '@wealth/domain/refusal';
 import { rowsAs } from '../../db/queries';
 import type { Ctx } from '../../runtime/context';
 import { move, type Line, type Place } from '../ledger/entry';
+import { readRates } from '../market/rates';
 
 /** Gives the rate between two currencies now, or null where the feed has given none. */
 export type RateBook = (from: Currency, to: Currency) => TransferRate | null;
 
-export async function readRateBook(_ctx: Ctx): Promise<RateBook> {
-  return () => null;
+export async function readRateBook(ctx: Ctx): Promise<RateBook> {
+  const rates = await readRates(ctx);
+  return (fromCurrency, toCurrency) => {
+    const one = rates.convert(1, fromCurrency, toCurrency);
+    return one && { fromCurrency, toCurrency, rate: one.amount.toFixed(), rateDate: one.date };
+  };
 }
 
 export function noRateRefusal(from: Currency, to: Currency): Refusal {
