@@ -8,7 +8,7 @@ interface Entry {
   code: string;
   /** Each word follows a space. */
   name: string;
-  /** The name, with a bundled instrument's keywords and sector. */
+  /** The code and the name, with a bundled instrument's keywords and sector. */
   words: string;
   /** Bundled instruments are the well-known ones, and keep their order. */
   fame: number;
@@ -41,8 +41,9 @@ function indexOf(catalogue: Catalogue): Entry[] {
       .map((instrument) => {
         const { keywords = '', sector = '', fame = UNKNOWN } = BUNDLED.get(instrument.symbol) ?? {};
         const name = spaced(instrument.name).replace(/^ the /, ' ');
-        const words = spaced(`${instrument.name} ${keywords} ${sector}`);
-        return { instrument, code: wordsOf(instrument.code).join(''), name, words, fame };
+        const code = wordsOf(instrument.code).join('');
+        const words = spaced(`${code} ${instrument.name} ${keywords} ${sector}`);
+        return { instrument, code, name, words, fame };
       })
       .sort((a, b) => a.fame - b.fame || a.code.length - b.code.length);
   indexes.set(catalogue, index);
@@ -62,7 +63,8 @@ function rankOf({ instrument, code, name, words, fame }: Entry, query: Query): n
 /** Every match of a symbol or a name, best first. It runs in memory. */
 export async function searchInstruments(ctx: Ctx, typed: string): Promise<ListedInstrument[]> {
   const words = wordsOf(typed);
-  if (words.length === 0) return [];
+  const [firstWord] = words;
+  if (!firstWord) return [];
   const query = {
     symbol: typed.toUpperCase(),
     code: words.join(''),
@@ -71,7 +73,8 @@ export async function searchInstruments(ctx: Ctx, typed: string): Promise<Listed
   };
   const ranks: ListedInstrument[][] = [];
   for (const entry of indexOf(await readInstruments(ctx))) {
-    const rank = rankOf(entry, query);
+    // Every match holds the first word, and this one test is far cheaper than ranking.
+    const rank = entry.words.includes(firstWord) ? rankOf(entry, query) : null;
     if (rank !== null) (ranks[rank] ??= []).push(entry.instrument);
   }
   return ranks.flat();

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { badFile } from '../../../files/text';
+import { badFile, quoted } from '../../../files/text';
 import type { DateOrder } from '../../../files/dates';
 
 export const PRICE_PLACES = 20;
@@ -40,9 +40,10 @@ export class FileItems<Item extends object> {
   }
 
   /** Checks a row by the feed's own schema, so that files and calls take the same things. */
-  addChecked(schema: z.ZodType<Item>, values: unknown, line: number): void {
+  addChecked(schema: z.ZodType<Item>, values: Record<string, unknown>, line: number): void {
     const { data, error } = schema.safeParse(values);
-    if (!data) throw badFile(error?.issues[0]?.message ?? 'this row cannot be read.', line);
-    this.add(data, line);
+    if (data) return this.add(data, line);
+    const { path = [], message } = error?.issues[0] ?? {};
+    throw badFile(`${quoted(String(values[String(path[0])]))} is refused. ${message}`, line);
   }
 }

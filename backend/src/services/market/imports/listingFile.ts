@@ -6,7 +6,7 @@ import {
   type Market,
 } from '@wealth/domain/market/markets';
 import { readTable, type Row, type Table } from '../../../files/table';
-import { badFile } from '../../../files/text';
+import { badFile, quoted } from '../../../files/text';
 import { FileItems, SYMBOL_NAMES } from './fileItems';
 
 export interface Listing {
@@ -65,8 +65,8 @@ export function readListingFile(
   function listingOf(row: Row): Listing | string {
     const cell = (column: Column) => table.cell(row, column);
     const code = symbolInput.safeParse(cell('code')).data;
-    if (!code || code.length > MAX_CODE_LENGTH || !cell('name'))
-      return 'No symbol or name in the row.';
+    if (!code || code.length > MAX_CODE_LENGTH) return `${quoted(cell('code'))} is not a symbol.`;
+    if (!cell('name')) return 'No name in the row.';
     if (YES.test(cell('isTest'))) return 'A test issue.';
     if (YES.test(cell('isDelisted'))) return 'Delisted.';
     const market =
