@@ -40,6 +40,7 @@ const point = z.object({ date: day, value: decimal, invested: decimal });
 export type PerformancePoint = z.output<typeof point>;
 
 const performance = returns.extend({
+  range: z.enum(RANGES),
   currency,
   value: figure,
   invested: figure.meta({ description: 'Paid in less withdrawn, since the start.' }),
@@ -65,10 +66,7 @@ const product = z.object({
   id,
   type: targetType,
   name: z.string(),
-  kind: z
-    .string()
-    .nullable()
-    .meta({ description: "A portfolio's type, or a cash account's kind." }),
+  kind: z.enum(['core', 'income', 'reit', 'thematic', 'custom', 'cash', 'brokerage']),
   currency,
   value: figure,
   incomeWaiting: decimal,
@@ -76,7 +74,6 @@ const product = z.object({
   returnAmount: figure,
   returnPct: figure,
   goal: z.object({ category: z.string(), targetAmount: decimal, targetDate: day }).nullable(),
-  acceptsDeposits: z.boolean(),
 });
 export type HomeProduct = z.output<typeof product>;
 

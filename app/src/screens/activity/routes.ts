@@ -1,5 +1,6 @@
 import type { Routes } from '../../navigation/types';
-import { UnbuiltScreen } from '../../navigation/UnbuiltScreen';
+import { ActivityScreen } from './ActivityScreen';
+import { RecordsScreen } from './RecordsScreen';
 
 export type ActivityParams = {
   Activity: { targetId?: string } | undefined;
@@ -7,6 +8,6 @@ export type ActivityParams = {
 };
 
 export const activityRoutes: Routes<ActivityParams> = {
-  Activity: { path: 'activity', access: 'investor', screen: UnbuiltScreen },
-  Records: { path: 'records', access: 'investor', screen: UnbuiltScreen },
+  Activity: { path: 'activity', access: 'investor', screen: ActivityScreen },
+  Records: { path: 'records', access: 'investor', screen: RecordsScreen },
 };

@@ -1,10 +1,10 @@
 import type { Routes } from '../../navigation/types';
-import { UnbuiltScreen } from '../../navigation/UnbuiltScreen';
+import { HomeScreen } from './HomeScreen';
 
 export type HomeParams = {
   Home: undefined;
 };
 
 export const homeRoutes: Routes<HomeParams> = {
-  Home: { path: '', access: 'investor', screen: UnbuiltScreen },
+  Home: { path: '', access: 'investor', screen: HomeScreen },
 };

@@ -25,7 +25,7 @@ function readAccounts(ctx: Ctx, userId: string, now: Date) {
     .selectFrom('accounts as a')
     .leftJoin('portfolios as p', 'p.id', 'a.id')
     .leftJoin('goals as g', 'g.id', 'p.goalId')
-    .select(['a.id', 'a.type', 'a.name', 'a.currency', 'a.closedAt', 'p.type as kind', 'p.status'])
+    .select(['a.id', 'a.type', 'a.name', 'a.currency', 'a.closedAt', 'p.type as kind'])
     .select(['g.category', 'g.targetAmount', 'g.targetDate', assetsColumn(now), flowsColumn])
     .where('a.userId', '=', userId)
     .orderBy('a.createdAt')
@@ -61,7 +61,7 @@ export async function readHome(ctx: Ctx, { id, displayCurrency }: User): Promise
       id: account.id,
       type,
       name: account.name,
-      kind: account.kind,
+      kind: type === 'portfolio' ? (account.kind ?? 'core') : type,
       currency,
       value: figureOf(value),
       incomeWaiting: fromCents(income ?? 0),
@@ -69,7 +69,6 @@ export async function readHome(ctx: Ctx, { id, displayCurrency }: User): Promise
       returnAmount: figureOf(gain),
       returnPct: gain === null ? null : percentOf(gain, paidIn),
       goal: category && targetAmount && targetDate ? { category, targetAmount, targetDate } : null,
-      acceptsDeposits: !account.closedAt && account.status !== 'closing',
     };
   });
 

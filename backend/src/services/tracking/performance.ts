@@ -18,7 +18,7 @@ const UNAVAILABLE = {
   mwrIsYearly: false,
   points: [],
   breakdown: null,
-} satisfies Omit<Performance, 'currency'>;
+} satisfies Omit<Performance, 'currency' | 'range'>;
 
 function figuresOf(
   histories: Histories,
@@ -31,6 +31,7 @@ function figuresOf(
   const days = everyDayOf(books, currency, region, histories);
   return {
     currency,
+    range: query.range,
     ...(days ? performanceOf(days, period, scope, query.maxPoints) : UNAVAILABLE),
   };
 }
