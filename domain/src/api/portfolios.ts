@@ -140,7 +140,7 @@ export type Dividend = z.output<typeof dividend>;
 export const portfolioDetail = portfolio.extend({
   goal,
   value: figure,
-  invested: decimal,
+  invested: figure,
   returnAmount: figure,
   returnPct: figure,
   twrPct: figure,
