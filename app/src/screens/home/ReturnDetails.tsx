@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Breakdown, Performance } from '@wealth/domain/api/tracking';
 import { formatMoney, formatPercent } from '@wealth/domain/format';
-import { dec } from '@wealth/domain/money';
+import { changesWorthShowing } from '@wealth/domain/returns/breakdown';
 import { Card, changeTone, DetailRow, Divider, Text } from '../../components/ui';
 
 const RETURNS = [
@@ -10,18 +10,6 @@ const RETURNS = [
   ['mwr', 'mwrPct'],
 ] as const;
 
-const CHANGES = [
-  'paidIn',
-  'withdrawn',
-  'market',
-  'currency',
-  'dividends',
-  'interest',
-  'tax',
-  'fees',
-  'incomePaidOut',
-] as const;
-const ALWAYS_SHOWN: (keyof Breakdown)[] = ['paidIn', 'market'];
 const OWN_DOING: (keyof Breakdown)[] = ['paidIn', 'withdrawn', 'incomePaidOut'];
 
 /** The three returns, each explained, and the sum that leads from opening to closing value. */
@@ -71,16 +59,14 @@ export function ReturnDetails({
           label={t('home.performance.breakdown.opening')}
           value={formatMoney(breakdown.opening, currency)}
         />
-        {CHANGES.filter((name) => ALWAYS_SHOWN.includes(name) || !dec(breakdown[name]).eq(0)).map(
-          (name) => (
-            <DetailRow
-              key={name}
-              label={t(`home.performance.breakdown.${name}`)}
-              value={formatMoney(breakdown[name], currency, { signed: true })}
-              tone={OWN_DOING.includes(name) ? 'plain' : changeTone(breakdown[name])}
-            />
-          ),
-        )}
+        {changesWorthShowing(breakdown).map((name) => (
+          <DetailRow
+            key={name}
+            label={t(`home.performance.breakdown.${name}`)}
+            value={formatMoney(breakdown[name], currency, { signed: true })}
+            tone={OWN_DOING.includes(name) ? 'plain' : changeTone(breakdown[name])}
+          />
+        ))}
         <Divider />
         <DetailRow
           strong

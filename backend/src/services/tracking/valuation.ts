@@ -33,14 +33,17 @@ export interface AccountAssets {
   assets: AssetRow[] | null;
 }
 
+/** Adds up balances or journal lines, grouped by asset. */
+export const HELD_COLUMNS = sql`asset, sum(cost) as cost,
+  coalesce(sum(amount) filter (where pocket in ('available', 'held')), 0) as amount,
+  coalesce(sum(amount) filter (where pocket in ('income', 'income_held')), 0) as income`;
+
 /** A column of what the account `a` holds now. Portfolios are priced at closes, and brokerage at newer quotes too. */
 export function assetsColumn(now: Date) {
   return sql<AssetRow[] | null>`(
     select json_agg(json_build_array(asset, amount::text, income::text, cost::text, priced.price::text, priced.day) order by asset)
     from (
-      select asset, sum(cost) as cost,
-        coalesce(sum(amount) filter (where pocket in ('available', 'held')), 0) as amount,
-        coalesce(sum(amount) filter (where pocket in ('income', 'income_held')), 0) as income
+      select ${HELD_COLUMNS}
       from balances where account_id = a.id group by asset having sum(amount) <> 0
     ) held
     left join lateral (

@@ -1,3 +1,5 @@
+import { BREAKDOWN_LABELS } from '@wealth/domain/returns/breakdown';
+
 export const home = {
   greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
   netWorth: 'Net worth',
@@ -51,18 +53,6 @@ export const home = {
     perYear: '{{percent}} a year',
     tooEarly: 'Not yet',
     breakdownTitle: 'Why the value changed',
-    breakdown: {
-      opening: 'Opening value',
-      paidIn: 'Paid in',
-      withdrawn: 'Withdrawn',
-      market: 'Market movement',
-      currency: 'Exchange rates',
-      dividends: 'Dividends',
-      interest: 'Interest',
-      tax: 'Tax withheld',
-      fees: 'Fees',
-      incomePaidOut: 'Income paid out',
-      closing: 'Closing value',
-    },
+    breakdown: BREAKDOWN_LABELS,
   },
 } as const;
