@@ -8,6 +8,14 @@ import {
 } from '../services/funding/bankVerification';
 import { currentRate } from '../services/funding/conversions';
 import { cancelDeposit, createDeposit, matchDeposit } from '../services/funding/deposits';
+import { getMovement, listFundingAccounts } from '../services/funding/overview';
+import { readQueue } from '../services/funding/queues';
+import {
+  createRecurringDeposit,
+  deleteRecurringDeposit,
+  listRecurringDeposits,
+  updateRecurringDeposit,
+} from '../services/funding/recurringDeposits';
 import { cancelWithdrawal, declineWithdrawal } from '../services/funding/withdrawalOutcomes';
 import { moveMoney, requestWithdrawal } from '../services/funding/withdrawals';
 import {
@@ -17,12 +25,24 @@ import {
 } from '../services/payments/houseAccounts';
 
 export const fundingRoutes: Routes = {
+  listFundingAccounts: async (ctx, { user }) => wholeList(await listFundingAccounts(ctx, user)),
+  getMovement: (ctx, { user, params }) => getMovement(ctx, user, params.id),
   getTransferRate: (ctx, { query }) => currentRate(ctx, query.from, query.to),
   createDeposit: (ctx, { user, body }) => createDeposit(ctx, user, body),
   cancelDeposit: (ctx, { user, params }) => cancelDeposit(ctx, user.id, params.id),
   createWithdrawal: (ctx, { user, body }) => requestWithdrawal(ctx, user, body),
   cancelWithdrawal: (ctx, { user, params }) => cancelWithdrawal(ctx, user.id, params.id),
   moveMoney: (ctx, { user, body }) => moveMoney(ctx, user, body),
+
+  listRecurringDeposits: async (ctx, { user, query }) =>
+    wholeList(await listRecurringDeposits(ctx, user, query)),
+  createRecurringDeposit: (ctx, { user, body }) => createRecurringDeposit(ctx, user, body),
+  updateRecurringDeposit: (ctx, { user, params, body }) =>
+    updateRecurringDeposit(ctx, user, params.id, body),
+  async deleteRecurringDeposit(ctx, { user, params }) {
+    await deleteRecurringDeposit(ctx, user, params.id);
+    return { ok: true };
+  },
 
   listBankAccounts: async (ctx, { user }) => ({
     ...wholeList(await listBankAccounts(ctx, user.id)),
@@ -40,6 +60,8 @@ export const fundingRoutes: Routes = {
     return { ok: true };
   },
 
+  listDepositQueue: (ctx, { query }) => readQueue(ctx, 'deposit', query),
+  listWithdrawalQueue: (ctx, { query }) => readQueue(ctx, 'withdrawal', query),
   matchDeposit: (ctx, { params, body }) => matchDeposit(ctx, params.id, body.amount),
   declineWithdrawal: (ctx, { params, body }) => declineWithdrawal(ctx, params.id, body.reason),
   listHouseAccounts: async (ctx) => ({

@@ -143,6 +143,11 @@ const queueQuery = pageQuery.extend({
 export type QueueQuery = z.output<typeof queueQuery>;
 const queue = listOf(queuedTransfer).extend({ total: z.int() });
 
+const shownRate = z
+  .string()
+  .regex(/^\d{1,9}(\.\d{1,30})?$/, 'This is not an exchange rate.')
+  .optional()
+  .meta({ description: 'Refuses if the rate has changed.' });
 const target = { targetType, targetId: id };
 const amountOrAll = { amount: cashInput().optional(), all: z.boolean().optional() };
 const hasAmountOrAll = [
@@ -207,7 +212,7 @@ export const fundingCalls = defineCalls({
         ...amountOrAll,
         currency,
         bankAccountId: z.guid('Choose a bank account.').toLowerCase(),
-        shownRate: decimal.optional().meta({ description: 'Refuses if the rate has changed.' }),
+        shownRate,
         secondFactor,
       })
       .refine(...hasAmountOrAll),
@@ -234,7 +239,7 @@ export const fundingCalls = defineCalls({
         ...amountOrAll,
         currency,
         toCurrency: currency.optional(),
-        shownRate: decimal.optional().meta({ description: 'Refuses if the rate has changed.' }),
+        shownRate,
       })
       .refine(...hasAmountOrAll),
     reply: transaction,

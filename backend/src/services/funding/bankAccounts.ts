@@ -176,15 +176,22 @@ export function removeBankAccount(ctx: Ctx, userId: string, id: string): Promise
       .set({ removedAt: ctx.clock.now() })
       .where('id', '=', id)
       .execute();
-    const unsent = await ctx.db
-      .selectFrom('payments')
-      .select('id')
-      .where((is) => is.and({ bankAccountId: id, kind: 'verification', status: 'ready' }))
-      .execute();
-    await settlePayments(
-      ctx,
-      unsent.map((payment) => payment.id),
-      { outcome: 'cancelled' },
-    );
+    await cancelVerifications(ctx, { bankAccountId: id });
   });
+}
+
+export async function cancelVerifications(
+  ctx: Ctx,
+  whose: { bankAccountId: string } | { userId: string },
+): Promise<void> {
+  const unsent = await ctx.db
+    .selectFrom('payments')
+    .select('id')
+    .where((is) => is.and({ ...whose, kind: 'verification', status: 'ready' }))
+    .execute();
+  await settlePayments(
+    ctx,
+    unsent.map((payment) => payment.id),
+    { outcome: 'cancelled' },
+  );
 }
