@@ -21,7 +21,8 @@ interface Query {
   words: string[];
 }
 
-const UNKNOWN = Number.MAX_SAFE_INTEGER;
+const UNKNOWN = BUNDLED_INSTRUMENTS.length;
+const WORST_RANK = 6;
 const BUNDLED = new Map(BUNDLED_INSTRUMENTS.map((each, fame) => [each.symbol, { ...each, fame }]));
 const indexes = new WeakMap<Catalogue, Entry[]>();
 
@@ -57,7 +58,7 @@ function rankOf({ instrument, code, name, words, fame }: Entry, query: Query): n
   const tier = fame === UNKNOWN ? 4 : 2;
   if (code.startsWith(query.code) || name.startsWith(query.phrase)) return tier;
   if (query.words.every((word) => words.includes(word))) return tier + 1;
-  return query.code.length > 2 && name.includes(query.code) ? 6 : null;
+  return query.code.length > 2 && name.includes(query.code) ? WORST_RANK : null;
 }
 
 /** Every match of a symbol or a name, best first. It runs in memory. */
@@ -71,11 +72,11 @@ export async function searchInstruments(ctx: Ctx, typed: string): Promise<Listed
     phrase: spaced(typed),
     words: words.map((word) => ` ${word}`),
   };
-  const ranks: ListedInstrument[][] = [];
+  const ranks = Array.from({ length: WORST_RANK + 1 }, (): ListedInstrument[] => []);
   for (const entry of indexOf(await readInstruments(ctx))) {
     // Every match holds the first word, and this one test is far cheaper than ranking.
     const rank = entry.words.includes(firstWord) ? rankOf(entry, query) : null;
-    if (rank !== null) (ranks[rank] ??= []).push(entry.instrument);
+    if (rank !== null) ranks[rank]?.push(entry.instrument);
   }
-  return ranks.flat();
+  return ranks.reduce((best, next) => best.concat(next));
 }
