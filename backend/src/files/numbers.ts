@@ -31,6 +31,7 @@ function read(spelling: string, places: number, decimalMark?: string): Decimal |
   const amount = readAmount(text, places);
   if (amount.ok) return magnitude ? amount.value.abs().neg() : amount.value;
   if (mark && !decimalMark) return 'could hold thousands or decimals';
+  if (/^-?[\d.,]+E[+-]?\d+$/i.test(text)) return 'is in scientific notation, which drops digits';
   return readAmount(text, 20).ok ? `has more than ${places} decimal places` : 'is not a number';
 }
 

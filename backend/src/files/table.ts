@@ -8,7 +8,9 @@ export interface Row {
 }
 
 const SEPARATORS = [',', ';', '\t', '|'];
-const SAMPLE_LENGTH = 20_000;
+const SAMPLE_ROWS = 200;
+const MAX_ROW_LENGTH = 50_000;
+const OVERLONG_LINE = new RegExp(`^.{${MAX_ROW_LENGTH}}`, 'm');
 const MAX_ROWS = 2_000_000;
 /** How far down a header is looked for. */
 export const MAX_TITLE_ROWS = 40;
@@ -20,20 +22,20 @@ const TOLERANT: Options = {
   skip_empty_lines: true,
 };
 
-/** The separator that cuts the most rows into the same number of cells. */
-function separatorOf(text: string): string {
-  const declared = /^"?sep=(.)"?\n/i.exec(text)?.[1];
-  if (declared) return declared;
-
-  const scores = SEPARATORS.map((delimiter) => {
-    const options = { ...TOLERANT, delimiter, skip_records_with_error: true };
+/** The separator that cuts the most rows into the same number of cells, and that number. */
+function shapeOf(text: string): { delimiter: string; width: number } {
+  const declared = /^"?sep=([^"\n])"?\n/i.exec(text)?.[1];
+  let best = { delimiter: declared ?? ',', width: 1, cuts: 0 };
+  for (const delimiter of declared ? [declared] : SEPARATORS) {
+    const options = { ...TOLERANT, delimiter, skip_records_with_error: true, to: SAMPLE_ROWS };
     const cutsByWidth = new Map<number, number>();
-    for (const { length } of parse(text.slice(0, SAMPLE_LENGTH), options)) {
-      cutsByWidth.set(length, (cutsByWidth.get(length) ?? 0) + length - 1);
+    for (const { length: width } of parse(text.slice(0, MAX_ROW_LENGTH), options)) {
+      const cuts = (cutsByWidth.get(width) ?? 0) + width - 1;
+      cutsByWidth.set(width, cuts);
+      if (cuts > best.cuts) best = { delimiter, width, cuts };
     }
-    return Math.max(0, ...cutsByWidth.values());
-  });
-  return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
+  }
+  return best;
 }
 
 /** Spreadsheets keep leading zeros by writing `="007"`. */
@@ -43,15 +45,23 @@ function cellText(cell: string): string {
 
 /** Every row that holds something, with tidied cells. */
 export function readRows(text: string): Row[] {
+  if (OVERLONG_LINE.test(text)) {
+    throw badFile(
+      'This file has a line of over 50,000 characters, so it is not a table. Export it as CSV.',
+    );
+  }
+  const { delimiter, width } = shapeOf(text);
+  // The parser is slow on each row whose width differs from the first's, which may be a title.
+  const usualRow = `""${delimiter.repeat(width - 1)}\n`;
   const rows: Row[] = [];
   let lastLine = 0;
   try {
-    parse(text, {
+    parse(usualRow + text, {
       ...TOLERANT,
-      delimiter: separatorOf(text),
+      delimiter,
       on_record: (record, { lines, records }) => {
         if (records > MAX_ROWS) throw badFile('This file has over 2,000,000 rows. Split it.');
-        const line = lines - record.join('').split('\n').length + 1;
+        const line = lines - record.join('').split('\n').length;
         const cells = record.map(cellText);
         if (cells.some(Boolean)) rows.push({ line, cells });
         lastLine = lines;
@@ -64,7 +74,7 @@ export function readRows(text: string): Row[] {
       error.code === 'CSV_QUOTE_NOT_CLOSED'
         ? 'a quotation mark is never closed, so the file may be cut off'
         : 'a quotation mark is out of place';
-    throw badFile(`${cause}. Export the file again.`, lastLine + 1);
+    throw badFile(`${cause}. Export the file again.`, lastLine);
   }
   return rows;
 }

@@ -41,3 +41,37 @@ ${entries.map(camtEntry).join('\n')}
 </Stmt></BkToCstmrStmt></Document>
 `;
 }
+
+export const AWKWARD_NAMES = [
+  '=SUM(A1) <b> & "Co"',
+  '陈大文',
+  'Zoë O’Brien\r\n\uFFFF',
+  '𠀀'.repeat(150),
+];
+
+/** An order with one payment of 19.99 to each name. */
+export function paymentOrder(names) {
+  return {
+    name: 'AU-AUD-000012',
+    createdAt: '2027-01-06T02:00:00.000Z',
+    payOn: '2027-01-07',
+    currency: 'AUD',
+    total: ((names.length * 1999) / 100).toFixed(2),
+    from: {
+      payee: 'Wealth & Co',
+      bankCode: '062000',
+      accountNumber: '00112233',
+      swift: 'CTBAAU2S',
+      abaBank: 'CBA',
+      abaUserId: '301500',
+    },
+    payments: names.map((holderName) => ({
+      id: '0b9f6c1e-52a7-4d0c-9a35-7e1d2c3b4a59',
+      amount: '19.99',
+      reference: 'ACDE346799',
+      holderName,
+      bankCode: '012003',
+      accountNumber: '004567',
+    })),
+  };
+}

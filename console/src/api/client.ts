@@ -91,7 +91,7 @@ export async function download<Name extends CallName>(
   const response = await request(name, input as LooseInput);
   const link = document.createElement('a');
   link.href = URL.createObjectURL(response.body as Blob);
-  link.download = /filename="([^"]+)"/.exec(response.get('content-disposition') ?? '')?.[1] ?? '';
+  link.download = /filename="?([^";]+)/.exec(response.get('content-disposition') ?? '')?.[1] ?? '';
   link.click();
   URL.revokeObjectURL(link.href);
 }

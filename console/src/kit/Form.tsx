@@ -1,4 +1,4 @@
-import type { Refusal } from '@wealth/domain/refusal';
+import { Refusal } from '@wealth/domain/refusal';
 import { createContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import type { WriteState } from '../api/hooks';
 import { Button } from './Button';
@@ -29,6 +29,7 @@ export const FormError = createContext<Refusal | null>(null);
 
 interface FormProps {
   write: WriteState;
+  /** May throw a `Refusal`, which shows like one from the server. */
   onSubmit: (values: FormValues) => void;
   submitLabel: string;
   danger?: boolean;
@@ -40,7 +41,9 @@ interface FormProps {
 export function Form({ write, onSubmit, submitLabel, danger, onCancel, children }: FormProps) {
   const form = useRef<HTMLFormElement>(null);
   const [fieldNames, setFieldNames] = useState<string[]>([]);
-  const { error, busy, progress } = write;
+  const [ownError, setOwnError] = useState<Refusal | null>(null);
+  const { busy, progress } = write;
+  const error = ownError ?? write.error;
 
   useEffect(() => {
     form.current?.querySelector<HTMLElement>('[aria-invalid=true]')?.focus();
@@ -56,7 +59,13 @@ export function Form({ write, onSubmit, submitLabel, danger, onCancel, children 
         event.stopPropagation();
         if (busy) return;
         setFieldNames([...new FormData(event.currentTarget).keys()]);
-        onSubmit(valuesOf(event.currentTarget));
+        setOwnError(null);
+        try {
+          onSubmit(valuesOf(event.currentTarget));
+        } catch (thrown) {
+          if (!(thrown instanceof Refusal)) throw thrown;
+          setOwnError(thrown);
+        }
       }}
     >
       <FormError value={error}>{children}</FormError>

@@ -1,6 +1,6 @@
 import type { CallName, InputOf, ReplyOf } from '@wealth/domain/api';
 import type { List } from '@wealth/domain/api/fields';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useSearchParams } from 'react-router';
 import { useRead } from '../api/hooks';
 import { Button } from './Button';
@@ -58,7 +58,10 @@ export function Queue<Name extends CallName>(props: QueueProps<Name, ItemOf<Name
   const [cursors, setCursors] = useState<string[]>([]);
   const [tickedKeys, setTickedKeys] = useState(NONE);
 
+  const top = useRef<HTMLDivElement>(null);
+
   function turnTo(pages: string[]): void {
+    if (pages.length !== cursors.length) top.current?.scrollIntoView();
     setCursors(pages);
     setTickedKeys(NONE);
   }
@@ -89,7 +92,7 @@ export function Queue<Name extends CallName>(props: QueueProps<Name, ItemOf<Name
     searched || filters.some(({ name }) => chosen[name] && chosen[name] !== initial[name]);
 
   return (
-    <div className="queue" aria-busy={read.isPlaceholderData}>
+    <div ref={top} className="queue" aria-busy={read.isPlaceholderData}>
       {(search || filters.length > 0 || bulk) && (
         <div className="toolbar row">
           {search && (

@@ -63,7 +63,7 @@ export function Field({ name, label, hint, multiline, ...rest }: FieldProps) {
 export function FileField({
   name = 'file',
   ...rest
-}: Partial<Labelled> & { label: string; accept?: string }) {
+}: Omit<Labelled, 'name'> & ComponentProps<'input'>) {
   return <Field type="file" name={name} {...rest} />;
 }
 

@@ -61,6 +61,12 @@ export function Shell() {
   const main = useRef<HTMLElement>(null);
   const { pathname } = useLocation();
 
+  const { refetch } = useAttention();
+
+  useEffect(() => {
+    void refetch({ cancelRefetch: false });
+  }, [pathname, refetch]);
+
   // The keyboard continues in the page that was opened, not in the sidebar.
   useEffect(() => {
     main.current?.focus({ preventScroll: true });

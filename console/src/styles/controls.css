@@ -134,3 +134,20 @@ input[type='radio'] {
   width: 100%;
   accent-color: var(--actionFill);
 }
+
+.choices {
+  display: grid;
+  gap: 8px;
+  margin: 0;
+  padding: 0;
+  border: 0;
+}
+.choices legend {
+  margin-bottom: 8px;
+  padding: 0;
+  font-size: 0.8125rem;
+  font-weight: 500;
+}
+.stats .button {
+  margin-top: 8px;
+}

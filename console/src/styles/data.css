@@ -179,6 +179,10 @@ td .button {
   color: inherit;
   text-decoration: none;
 }
+.card .tiles {
+  grid-template-columns: repeat(auto-fill, minmax(320px, 1fr));
+  gap: 8px 16px;
+}
 .tile:hover {
   border-color: var(--action);
 }

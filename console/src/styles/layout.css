@@ -32,11 +32,15 @@
 }
 .sidebar nav {
   flex: 1;
-  margin: 0 -8px;
+  margin: 0 -16px;
+  padding: 0 8px 8px;
+  border-bottom: 1px solid var(--hairline);
+  font-size: 0.8125rem;
+  scrollbar-width: thin;
   overflow-y: auto;
 }
 .sidebar nav p {
-  padding: 12px 8px 4px;
+  padding: 10px 8px 2px;
   color: var(--subtleText);
   font-size: 0.6875rem;
   font-weight: 600;
@@ -47,7 +51,7 @@
   display: flex;
   align-items: center;
   justify-content: space-between;
-  padding: 4px 8px;
+  padding: 3px 8px;
   border-radius: 8px;
   color: var(--text);
   text-decoration: none;
@@ -102,7 +106,8 @@
   color: inherit;
   box-shadow: 0 24px 64px rgb(0 0 0 / 30%);
 }
-.dialog.wide {
+.dialog.wide,
+.dialog:has(.wide) {
   width: 920px;
 }
 .dialog::backdrop {

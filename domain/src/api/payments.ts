@@ -14,7 +14,7 @@ import {
 } from './fields';
 
 const paymentKind = z.enum(['withdrawal', 'payout', 'verification']);
-const paymentStatus = z.enum(['ready', 'sent', 'paid', 'failed', 'returned']);
+const paymentStatus = z.enum(['ready', 'sent', 'paid', 'failed', 'returned', 'cancelled']);
 
 const queuedPayment = z.object({
   id,
@@ -85,7 +85,7 @@ export const paymentCalls = defineCalls({
   listPayments: {
     method: 'GET',
     path: '/staff/payments',
-    summary: 'Withdrawals, payouts and bank verifications, oldest first',
+    summary: 'Withdrawals, payouts and bank verifications',
     access: 'console',
     query: paymentQuery,
     reply: listOf(queuedPayment),

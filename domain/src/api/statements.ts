@@ -150,9 +150,17 @@ const difference = z.object({
   date: day,
   amount: decimal.meta({ description: 'How much more the bank has than the ledger.' }),
   text: z.string(),
-  lineId: id.nullable(),
+  currency,
+  statementId: id.nullable(),
 });
 export type Difference = z.output<typeof difference>;
+
+const differenceQuery = pageQuery.extend({
+  search,
+  currency: currency.optional(),
+  kind: differenceKind.optional(),
+});
+export type DifferenceQuery = z.output<typeof differenceQuery>;
 
 const reconciliation = z.object({
   currency,
@@ -184,6 +192,14 @@ export const statementCalls = defineCalls({
     body: uploadOptions,
     reply: z.object({ statement: statement.nullable(), unknownLayout: unknownLayout.nullable() }),
   },
+  downloadSampleStatement: {
+    method: 'GET',
+    path: '/staff/sample-statement',
+    summary: 'A statement on which the pending deposits arrive',
+    access: 'console',
+    sandboxOnly: true,
+    reply: 'file',
+  },
   listStatements: {
     method: 'GET',
     path: '/staff/statements',
@@ -211,7 +227,7 @@ export const statementCalls = defineCalls({
   discardStatement: {
     method: 'DELETE',
     path: '/staff/statements/:id',
-    summary: "Discard a statement's preview",
+    summary: 'Discard a statement that nothing rests on',
     access: 'console',
     params: idParams,
     reply: done,
@@ -294,9 +310,9 @@ export const statementCalls = defineCalls({
   listDifferences: {
     method: 'GET',
     path: '/staff/reconciliation/differences',
-    summary: 'What separates the bank from the ledger in a currency, newest first',
+    summary: 'What separates the bank from the ledger, newest first',
     access: 'console',
-    query: pageQuery.extend({ currency, search, kind: differenceKind.optional() }),
+    query: differenceQuery,
     reply: listOf(difference),
   },
   recordBankBalance: {
@@ -304,7 +320,7 @@ export const statementCalls = defineCalls({
     path: '/staff/reconciliation/balances',
     summary: "Record a bank account's closing balance",
     access: 'console',
-    body: bankBalance,
+    body: bankBalance.extend({ isOpening: z.boolean().optional() }),
     reply: done,
   },
 });

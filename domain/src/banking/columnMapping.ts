@@ -5,7 +5,7 @@ const position = z.int('Choose a column.').min(0).max(999);
 /** Which column of a CSV statement holds what, counted from 0. */
 export const columnMapping = z
   .object({
-    date: position,
+    date: z.int('Say which column holds the date.').pipe(position),
     dateOrder: z.enum(['dayFirst', 'monthFirst']),
     text: z.array(position).min(1, 'Choose the columns that can hold a reference.').max(50),
     amount: position.optional().meta({ description: 'Signed, unless `direction` is given.' }),

@@ -20,9 +20,11 @@ function Tile({ label, count, path, urgent }: AttentionItem) {
 }
 
 function Today() {
+  const read = useAttention();
+  const clear = read.data?.items.filter(({ count }) => count === 0) ?? [];
   return (
     <Page title="Today" description="What waits for staff, the most urgent first.">
-      <Loaded read={useAttention()}>
+      <Loaded read={read}>
         {({ items }) => {
           const waiting = items.filter(({ count }) => count > 0);
           if (!waiting.length) {
@@ -46,6 +48,20 @@ function Today() {
           );
         }}
       </Loaded>
+      {clear.length > 0 && (
+        <Card title="All clear">
+          <ul className="tiles">
+            {clear.map(({ label }) => (
+              <li key={label} className="subtle">
+                <span className="gain" aria-hidden>
+                  ✓
+                </span>{' '}
+                {label}: none
+              </li>
+            ))}
+          </ul>
+        </Card>
+      )}
     </Page>
   );
 }

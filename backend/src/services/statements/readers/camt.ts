@@ -16,6 +16,8 @@ const parser = new XMLParser({
   ignoreAttributes: (name) => name !== 'Ccy',
   attributeNamePrefix: '',
   captureMetaData: true,
+  // Otherwise each element's path is built as text, for callbacks that we do not use.
+  jPath: false,
   // Without this, numeric references such as &#233; stay undecoded.
   htmlEntities: true,
 });
@@ -23,11 +25,14 @@ const POSITION = XMLParser.getMetaDataSymbol() as symbol;
 
 /** Every element at a path such as `NtryDtls/TxDtls`. */
 function all(from: unknown, path: string): unknown[] {
-  let found = [from];
-  for (const name of path.split('/')) {
-    found = found.flatMap((node) => (node as Record<string, unknown> | undefined)?.[name] ?? []);
-  }
-  return found;
+  if (Array.isArray(from)) return from.flatMap((each) => all(each, path));
+  const slash = path.indexOf('/');
+  const child = (from as Record<string, unknown> | undefined)?.[
+    slash < 0 ? path : path.slice(0, slash)
+  ];
+  if (child === undefined) return [];
+  if (slash >= 0) return all(child, path.slice(slash + 1));
+  return Array.isArray(child) ? child : [child];
 }
 
 function texts(from: unknown, ...paths: string[]): string[] {

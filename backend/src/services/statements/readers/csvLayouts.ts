@@ -81,11 +81,11 @@ function layoutByHeader(header: Row): Layout | null {
   return { name: bank ?? 'Plain', mapping };
 }
 
-function layoutByShape(rows: Row[]): Layout | null {
-  const [date = '', second = '', third = '', fourth = ''] = rows[0]?.cells ?? [];
+function layoutByShape({ cells: sample }: Row, rows: Row[]): Layout | null {
+  const [date = '', second = '', third = '', fourth = ''] = sample;
   if (!looksLikeDay(date)) return null;
   const common = { date: 0, dateOrder: 'dayFirst' } as const;
-  const width = rows[0]?.cells.length ?? 0;
+  const width = sample.length;
   const from = (start: number): number[] =>
     Array.from({ length: width - start }, (_, at) => start + at);
 
@@ -109,7 +109,14 @@ function layoutByShape(rows: Row[]): Layout | null {
 }
 
 export function knownLayout({ header, rows }: Outline): Layout | null {
-  return header ? layoutByHeader(header) : layoutByShape(rows);
+  if (header) return layoutByHeader(header);
+  // Any of the first rows may show the layout, so that a damaged one is refused for its own fault.
+  return (
+    rows
+      .slice(0, 3)
+      .map((row) => layoutByShape(row, rows))
+      .find(Boolean) ?? null
+  );
 }
 
 function filled({ cells }: Row): string[] {

@@ -46,8 +46,10 @@ export function entryRows({ header, rows }: Outline, mapping: ColumnMapping): Ro
     const previous = entries.at(-1);
     if (isDated || hasAmount) entries.push(row);
     else if (!date && previous) {
-      for (const at of mapping.text)
-        previous.cells[at] = `${cellAt(previous, at)} ${cellAt(row, at)}`.trim();
+      for (const at of mapping.text.filter((column) => cellAt(row, column))) {
+        const start = cellAt(previous, at);
+        previous.cells[at] = start ? `${start} ${cellAt(row, at)}` : cellAt(row, at);
+      }
     }
   }
   return entries;
