@@ -162,7 +162,17 @@ async function dependants(ctx: Ctx, bankAccountId: string): Promise<string[]> {
         .where('status', '=', 'requested'),
     )
     .execute();
-  return unfinished.map(({ kind }) => `A ${kind} is on its way to this account.`);
+  const payers = await ctx.db
+    .selectFrom('portfolios')
+    .innerJoin('accounts', 'accounts.id', 'portfolios.id')
+    .select('accounts.name')
+    .where((is) => is.and({ payoutBankId: bankAccountId, payoutMode: 'payout' }))
+    .where('status', 'in', ['draft', 'active'])
+    .execute();
+  return [
+    ...unfinished.map(({ kind }) => `A ${kind} is on its way to this account.`),
+    ...payers.map(({ name }) => `${name} pays its income here. Change that first.`),
+  ];
 }
 
 export function removeBankAccount(ctx: Ctx, userId: string, id: string): Promise<void> {
