@@ -8,7 +8,7 @@ const SERVED_FROM_PACKAGES = {
   'canvaskit.wasm': 'canvaskit-wasm/bin/full/canvaskit.wasm',
   'inter.woff2': '@fontsource-variable/inter/files/inter-latin-wght-normal.woff2',
 };
-const NEEDED_OFFLINE = /^(index\.html|_expo.*\.js)$|\.(wasm|woff2|ttf)$/;
+const NEEDED_OFFLINE = /^(index\.html|_expo(?!.*sentry).*\.js)$|\.(wasm|woff2|ttf)$/;
 
 function filesIn(folder: string, pattern: RegExp): string[] {
   return readdirSync(folder, { recursive: true, encoding: 'utf8' }).filter((name) =>

@@ -7,8 +7,9 @@ import superagent from 'superagent';
 import { SERVER_URL } from '../../constants/server';
 import { noteServerTime, useConnection } from '../../store/connection';
 import { endSession, useSession } from '../../store/session';
+import { noteFailedCall } from '../crashReports';
 import { toFormPart, type PickedFile } from '../device/files';
-import { CallFailure } from './failure';
+import { asFailure, CallFailure } from './failure';
 
 export interface Download {
   name: string;
@@ -92,11 +93,10 @@ function downloadOf({ headers, type, body }: superagent.Response): Download {
   return { name: name ?? 'download', mimeType: type, bytes: new Uint8Array(body) };
 }
 
-/** Makes one call, or throws a `CallFailure`. Screens use `useRead`, `useWrite` and `useForm`. */
-export async function request<Name extends CallName>(
+async function answerTo<Name extends CallName>(
   name: Name,
   input: Input<Name>,
-  options: RequestOptions = {},
+  options: RequestOptions,
 ): Promise<Reply<Name>> {
   const call: Call = calls[name];
   const { token } = useSession.getState();
@@ -109,4 +109,17 @@ export async function request<Name extends CallName>(
   const reply = call.reply.safeParse(response.body);
   if (!reply.success) throw new CallFailure(500, 'unreadable', t('common.errors.unreadable'));
   return reply.data as Reply<Name>;
+}
+
+/** Makes one call, or throws a `CallFailure`. Screens use `useRead`, `useWrite` and `useForm`. */
+export function request<Name extends CallName>(
+  name: Name,
+  input: Input<Name>,
+  options: RequestOptions = {},
+): Promise<Reply<Name>> {
+  return answerTo(name, input, options).catch((error: unknown) => {
+    const failure = asFailure(error);
+    noteFailedCall(name, failure);
+    throw failure;
+  });
 }
