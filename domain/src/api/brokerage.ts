@@ -19,6 +19,7 @@ import {
   textInput,
   unitsInput,
 } from './fields';
+import { conversion } from './funding';
 
 const market = z.enum(['SG', 'US']);
 const side = z.enum(['buy', 'sell'], 'Choose buy or sell.');
@@ -141,13 +142,15 @@ const positions = listOf(position).extend({
 });
 export type Positions = z.output<typeof positions>;
 
-const conversionRate = z.object({ sgdPerUsd: decimal, date: day });
-
-export const conversionRequest = z.object({
+const conversionRequest = z.object({
   from: tradingCurrency,
   amount: cashInput(),
-  expectedRate: decimalInput({ places: 10, min: '0' }).optional(),
+  shownRate: z
+    .string()
+    .regex(/^\d{1,9}(\.\d{1,40})?$/, 'This is not a rate.')
+    .optional(),
 });
+export type ConversionRequest = z.output<typeof conversionRequest>;
 
 const planFields = z.object({
   symbol: symbolInput,
@@ -213,7 +216,8 @@ export const brokerageCalls = defineCalls({
     path: '/brokerage/rate',
     summary: 'The rate at which USD and SGD convert now',
     access: 'trader',
-    reply: conversionRate,
+    query: z.object({ from: tradingCurrency }),
+    reply: conversion.omit({ fromAmount: true, toAmount: true }),
   },
   convertCash: {
     method: 'POST',
@@ -222,12 +226,7 @@ export const brokerageCalls = defineCalls({
     access: 'approvedTrader',
     idempotencyKey: 'required',
     body: conversionRequest,
-    reply: conversionRate.extend({
-      from: tradingCurrency,
-      to: tradingCurrency,
-      amount: decimal,
-      received: decimal,
-    }),
+    reply: conversion,
   },
   previewOrder: {
     method: 'POST',
@@ -324,7 +323,7 @@ export const brokerageCalls = defineCalls({
     path: '/staff/orders',
     summary: "Every investor's orders, newest first",
     access: 'console',
-    query: orderFilter.extend({ email: textInput(254).toLowerCase().optional() }),
+    query: orderFilter.extend({ search: textInput(254).optional() }),
     reply: listOf(order.extend({ email: z.string() })),
   },
 });

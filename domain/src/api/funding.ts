@@ -66,7 +66,7 @@ function optionalCode(shape: RegExp, message: string) {
   return z.string(message).trim().toUpperCase().regex(shape, message).nullable().default(null);
 }
 
-const conversion = z.object({
+export const conversion = z.object({
   fromAmount: decimal,
   fromCurrency: currency,
   toAmount: decimal,

@@ -1,4 +1,4 @@
-import { dec, min, roundCash, roundUnits, type Decimal, type DecimalLike } from '../money';
+import { cash, dec, min, roundCash, roundUnits, type Decimal, type DecimalLike } from '../money';
 import { feeOn, type FeeTerms } from './fees';
 
 /** An order as far as it has got. */
@@ -69,4 +69,9 @@ export function outrunsHold(order: OrderProgress, price: DecimalLike): boolean {
 /** The part of a holding's cost that leaves with a sale. Selling everything leaves exactly none. */
 export function costOfSale(cost: DecimalLike, owned: DecimalLike, sold: DecimalLike): Decimal {
   return roundCash(dec(cost).times(min(sold, owned)).div(owned));
+}
+
+/** What a buy costs, or what a sale brings, with its fee. */
+export function orderTotal(side: 'buy' | 'sell', amount: DecimalLike, fee: DecimalLike): string {
+  return cash(side === 'buy' ? dec(amount).plus(fee) : dec(amount).minus(fee));
 }

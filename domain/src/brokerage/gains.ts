@@ -88,13 +88,8 @@ export function totalGains(currency: Currency, parts: readonly Gains[]): Gains {
   return gainsOf(currency, total('cost'), total('value'), total('realisedGain'));
 }
 
-/** A price per share with two to four decimals: "84.00", "0.995". */
-export function priceText(price: DecimalLike): string {
-  return dec(price)
-    .toFixed(4)
-    .replace(/0{1,2}$/, '');
-}
-
+/** Per share, with two to four decimals: "84.00", "0.995". */
 export function averagePrice(amount: DecimalLike, qty: DecimalLike): string {
-  return priceText(dec(qty).eq(0) ? 0 : dec(amount).div(qty));
+  const price = dec(qty).eq(0) ? dec(0) : dec(amount).div(qty);
+  return price.toFixed(4).replace(/0{1,2}$/, '');
 }

@@ -7,7 +7,7 @@ import { isOnTick, roundToTick, tickSize, type Ticked } from '../market/ticks';
 import { cash, dec, max, min, roundCash, roundUnits, units, type Decimal } from '../money';
 import { Refusal } from '../refusal';
 import { feeOn, feeTermsFor, type FeeSchedule, type FeeTerms } from './fees';
-import { isWithinLimit } from './fills';
+import { isWithinLimit, orderTotal } from './fills';
 
 export const MIN_US_ORDER = '1.00';
 export const ORDER_LIFETIME_DAYS = 90;
@@ -137,7 +137,7 @@ export function planOrder(request: OrderRequest, facts: OrderFacts): OrderPlan {
   const usesFreeTrade = instrument.market === 'US' && freeTradesRemaining > 0;
   const terms = feeTermsFor(instrument.market, facts.fees, usesFreeTrade);
   const fee = feeOn(terms, side, value);
-  const total = side === 'buy' ? amount.plus(fee) : amount.minus(fee);
+  const total = dec(orderTotal(side, amount, fee));
   const marketable = isWithinLimit({ side, limitPrice }, quoted);
 
   const costCanRise = request.type === 'market' && !request.notional;

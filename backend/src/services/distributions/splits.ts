@@ -4,6 +4,7 @@ import { isAnyOf } from '../../db/queries';
 import type { Schema } from '../../db/schema';
 import { inTransaction, type Ctx } from '../../runtime/context';
 import { wake, type Job } from '../../runtime/jobs';
+import { cancelOrdersForSplit } from '../brokerage/cancelOrders';
 import { amountIn, readBalances } from '../ledger/balances';
 import { move, pocketOf } from '../ledger/entry';
 import { post } from '../ledger/post';
@@ -32,6 +33,7 @@ export const splitsJob: Job = {
 /** Each holder's entry has its own key, so a run that was cut short carries on where it stopped. */
 async function applySplit(ctx: Ctx, split: Split): Promise<void> {
   const { id, symbol, exAt, value } = split;
+  await cancelOrdersForSplit(ctx, symbol);
   const { rows } = await holdersBefore(symbol, exAt).execute(ctx.db);
   const held = new Map(rows.map(({ accountId, units }) => [accountId, dec(units)]));
 
