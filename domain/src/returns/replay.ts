@@ -96,7 +96,7 @@ class Replay {
 
     const capitalAfter = this.capital();
     this.meter.recordIncome(income, capitalBefore);
-    this.meter.record(gain - income, Math.max(capitalBefore, capitalAfter));
+    this.meter.record(gain - income, Math.max(capitalBefore, capitalAfter - gain));
     if (capitalAfter < capitalBefore) this.meter.noteCapitalLeaving(capitalBefore, at);
 
     addMoves((this.moves ??= noMoves()), moves);

@@ -78,7 +78,7 @@ export async function readMovements(
     ) net
     join journal_entries e on e.id = net.entry_id
     left join transactions t on t.id = e.related_id
-    order by effective_at, entry_id, account_id, kind = 'fee', kind, asset
+    order by effective_at, entry_id, account_id, net.kind = 'fee', net.kind, asset
   `.execute(ctx.db);
 
   const events = new Map<string, Movement[]>();

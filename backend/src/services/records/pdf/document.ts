@@ -1,6 +1,6 @@
 import { BRAND } from '@wealth/domain/brand';
 import { CONTENT_WIDTH, FOOTER_TOP, INK, MARGIN, Sheet, type TextStyle } from './sheet';
-import { drawTable, type PdfTable } from './table';
+import { drawTable, heightToStart, type PdfTable } from './table';
 
 export interface PdfFigure {
   label: string;
@@ -75,7 +75,9 @@ function drawFigures(sheet: Sheet, figures: PdfFigure[]): void {
 }
 
 function drawSection(sheet: Sheet, { heading, caption, figures, tables }: PdfSection): void {
-  sheet.makeRoom(figures ? 190 : 120);
+  sheet.makeRoom(
+    42 + (figures ? BAND_HEIGHT + 14 : 0) + (tables[0] ? heightToStart(tables[0]) : 0),
+  );
   sheet.paragraph(heading, { size: 14, weight: 'bold' });
   if (caption) sheet.paragraph(caption, { ...SMALL, size: 9 });
   sheet.y += 8;
@@ -109,6 +111,7 @@ export function renderPdf(document: PdfDocument): Promise<Buffer> {
   });
   drawMasthead(sheet, document);
   for (const section of sections) drawSection(sheet, section);
+  if (notes.length > 0) sheet.makeRoom(notes.length * 24);
   for (const note of notes) {
     sheet.paragraph(note, SMALL);
     sheet.y += 3;

@@ -51,7 +51,7 @@ export interface Run {
 const graphemes = new Intl.Segmenter();
 const PLAIN = /^[ -~]*$/;
 const EMOJI = /\p{Emoji_Presentation}|\uFE0F/u;
-const RIGHT_TO_LEFT = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
+export const RIGHT_TO_LEFT = /[\p{Script=Arabic}\p{Script=Hebrew}]/u;
 
 export function lettersOf(text: string): string[] {
   return Array.from(graphemes.segment(text), ({ segment }) => segment);

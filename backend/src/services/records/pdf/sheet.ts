@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { PALETTES } from '@wealth/domain/brand';
 import PDFDocument from 'pdfkit';
-import { lettersOf, runsOf, type Weight } from './fonts';
+import { lettersOf, RIGHT_TO_LEFT, runsOf, type Weight } from './fonts';
 
 export const INK = PALETTES.light;
 export const MARGIN = 44;
@@ -16,12 +16,10 @@ export interface TextStyle {
   align?: 'left' | 'right';
 }
 
-// Naming features also makes PDFKit shape a run whole, and not word by word.
-const SHAPING: PDFKit.Mixins.TextOptions = { features: ['kern'], lineBreak: false };
-const FIGURES: PDFKit.Mixins.TextOptions = { features: ['tnum'], lineBreak: false };
-
-function shapingOf(style: TextStyle): PDFKit.Mixins.TextOptions {
-  return style.align === 'right' ? FIGURES : SHAPING;
+/** With no features named, PDFKit shapes word by word from a cache: fast, but wrong from right to left. */
+function shapingOf(text: string, style: TextStyle): PDFKit.Mixins.TextOptions {
+  if (style.align === 'right') return { features: ['tnum'], lineBreak: false };
+  return { features: RIGHT_TO_LEFT.test(text) ? ['kern'] : undefined, lineBreak: false };
 }
 
 /** A4 pages with a cursor, and text in any script. */
@@ -45,7 +43,10 @@ export class Sheet {
     return runsOf(text, style.weight ?? 'regular').reduce(
       (width, run) =>
         width +
-        this.pdf.font(run.fontPath).fontSize(style.size).widthOfString(run.text, shapingOf(style)),
+        this.pdf
+          .font(run.fontPath)
+          .fontSize(style.size)
+          .widthOfString(run.text, shapingOf(run.text, style)),
       0,
     );
   }
@@ -57,10 +58,10 @@ export class Sheet {
     for (const run of runsOf(text, style.weight ?? 'regular')) {
       this.pdf.font(run.fontPath);
       this.pdf.text(run.text, left, top + style.size, {
-        ...shapingOf(style),
+        ...shapingOf(run.text, style),
         baseline: 'alphabetic',
       });
-      left += this.pdf.widthOfString(run.text, shapingOf(style));
+      left += this.pdf.widthOfString(run.text, shapingOf(run.text, style));
     }
   }
 

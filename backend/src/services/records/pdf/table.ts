@@ -16,6 +16,7 @@ const CELL: TextStyle = { size: 8.5 };
 const LINE_HEIGHT = 12;
 const PADDING = 4;
 const GUTTER = 8;
+const SHORT_TABLE_ROWS = 12;
 
 interface Row {
   height: number;
@@ -51,11 +52,16 @@ function layOutRow(sheet: Sheet, { columns }: PdfTable, texts: string[], base: T
   };
 }
 
+/** A short table stays on one page, and a long one starts with a few rows. */
+export function heightToStart({ rows }: PdfTable): number {
+  return ((rows.length <= SHORT_TABLE_ROWS ? rows.length : 2) + 3) * (LINE_HEIGHT + 2 * PADDING);
+}
+
 /** The head repeats on each page. */
 export function drawTable(sheet: Sheet, table: PdfTable): void {
   const { title, columns, rows, total, empty } = table;
   if (!rows.length && !empty) return;
-  sheet.makeRoom(70);
+  sheet.makeRoom(heightToStart(table));
   if (title) sheet.paragraph(title, { size: 10, weight: 'bold' });
 
   if (rows.length) {
