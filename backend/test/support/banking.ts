@@ -1,26 +1,16 @@
 import { investor } from './people';
+import { openPortfolio } from './portfolios';
 
-/** An investor with a Flexi account, and short ways to move its money. Works on either kind of test server. */
+/** An investor with a portfolio that stays in cash while no close is fed, and short ways to move its money. */
 export async function saver(server, { region = 'SG', currency = 'SGD' } = {}) {
   const who = await investor(server, { region });
-  const account = await who.call('createCashAccount', { kind: 'flexi', currency });
-  const target = { targetType: 'cash', targetId: account.id, currency };
-  const announce = (amount) => who.call('createDeposit', { ...target, amount });
+  const { target, deposit, withdraw } = await openPortfolio(server, who, { currency });
   return {
     ...who,
     target,
-    announce,
-    async fund(amount) {
-      const { reference } = await announce(amount);
-      await server.anyone.call('sendSandboxTransfer', { reference, amount, currency });
-    },
-    withdraw: (amount) =>
-      who.call('createWithdrawal', {
-        ...target,
-        amount,
-        bankAccountId: who.bankAccountId,
-        secondFactor: who.secondFactor,
-      }),
+    withdraw,
+    fund: deposit,
+    announce: (amount) => who.call('createDeposit', { ...target, amount }),
     statusOf: async ({ id }) => (await who.call('getTransaction', { id })).status,
     withdrawable: async () =>
       (await who.call('listFundingAccounts')).items[0].balances[0].withdrawable,

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { List } from '@wealth/domain/api/fields';
 import type {
   BankBalance,
@@ -22,14 +22,27 @@ interface Figure {
   amount: string;
 }
 
+/** These queries join whole tables. With stale statistics the planner would loop over one for each row of another. */
+function scan<Row>(ctx: Ctx, query: RawBuilder<Row>): Promise<{ rows: Row[] }> {
+  return inTransaction(ctx, async (ctx) => {
+    await sql`select set_config('enable_nestloop', 'off', true), set_config('jit', 'off', true)`.execute(
+      ctx.db,
+    );
+    return query.execute(ctx.db);
+  });
+}
+
 export async function reconcile(ctx: Ctx): Promise<Reconciliation[]> {
   // One statement, so that the ledger and its differences are of the same moment.
-  const figures = await sql<Figure>`
+  const figures = await scan(
+    ctx,
+    sql<Figure>`
     select pocket as figure, asset as currency, count(*), sum(amount) as amount
     from journal_lines where pocket in ('bank', 'suspense') group by pocket, asset
     union all
     select 'differences', currency, count(*), sum(amount) from ${DIFFERENCES} d group by currency
-  `.execute(ctx.db);
+  `,
+  );
   const balances = await sql<BankBalance>`select * from ${LATEST_BALANCES} b`.execute(ctx.db);
 
   return CURRENCIES.map((currency) => {
@@ -60,12 +73,15 @@ export async function listDifferences(
   ctx: Ctx,
   { currency, kind, search, cursor = 0, limit }: DifferenceQuery,
 ): Promise<List<Difference>> {
-  const { rows } = await sql<Difference>`
+  const { rows } = await scan(
+    ctx,
+    sql<Difference>`
     select * from ${DIFFERENCES} d
     where currency = coalesce(${currency ?? null}, currency) and kind = coalesce(${kind ?? null}, kind)
       and ${search ? textOrAmount(search, ['text'], 'amount') : sql`true`}
     order by date desc, id limit ${limit + 1} offset ${cursor}
-  `.execute(ctx.db);
+  `,
+  );
   return {
     items: rows.slice(0, limit),
     nextCursor: rows.length > limit ? String(cursor + limit) : null,
@@ -74,13 +90,16 @@ export async function listDifferences(
 
 /** Accounts whose imported lines do not add up to their balance, which needs no pass over the ledger. */
 export async function countAccountsWithGaps(ctx: Ctx): Promise<number> {
-  const { rows } = await sql`
+  const { rows } = await scan(
+    ctx,
+    sql`
     select from (
       select region, currency, amount from ${LATEST_BALANCES} b
       union all
       select region, currency, -amount from ${COUNTED_LINES} l where date <= balance_date
     ) parts group by region, currency having sum(amount) <> 0
-  `.execute(ctx.db);
+  `,
+  );
   return rows.length;
 }
 

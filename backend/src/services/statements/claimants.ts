@@ -6,32 +6,18 @@ import { isAnyOf } from '../../db/queries';
 import type { Ctx } from '../../runtime/context';
 import { listReferences, type KnownReference } from '../funding/references';
 
-type NamedReference = KnownReference & Claimant & { legalName: string | null };
+type NamedReference = KnownReference & Claimant;
 
 export async function readClaimants(
   ctx: Ctx,
   references: string[],
 ): Promise<Map<string, NamedReference>> {
   const issued = await listReferences(ctx, references);
-  const rows = await ctx.db
-    .selectFrom('legalNames')
-    .select(['userId', 'legalName'])
-    .where(
-      isAnyOf(
-        'userId',
-        issued.map((each) => each.userId),
-      ),
-    )
-    .execute();
-  const names = new Map(rows.map((row) => [row.userId, row.legalName]));
   return new Map(
-    issued.map((each) => {
-      const legalName = names.get(each.userId) ?? null;
-      return [
-        each.reference,
-        { ...each, legalName, investorName: legalName ?? 'A former investor' },
-      ];
-    }),
+    issued.map((each) => [
+      each.reference,
+      { ...each, investorName: each.legalName ?? 'A former investor' },
+    ]),
   );
 }
 

@@ -15,6 +15,7 @@ import { knownFingerprints } from './upload';
 
 const IMPORT_JOB = 'statementImport';
 const MAX_CANDIDATES = 10;
+const MANY_LINES = 5000;
 
 export function startImport(ctx: Ctx, id: string): Promise<void> {
   return inTransaction(ctx, async (ctx) => {
@@ -117,7 +118,12 @@ async function importEntries(ctx: Ctx, entries: StagedEntry[], finders: Finders)
 }
 
 /** One day exported in two formats has other words for the same transfers, so staff must look. */
-async function finishImport(ctx: Ctx, { id, firstDay, lastDay }: BankStatement): Promise<void> {
+async function finishImport(
+  ctx: Ctx,
+  { id, firstDay, lastDay, lineCount }: BankStatement,
+): Promise<void> {
+  // The queues are read at once, before any background work would count the new rows.
+  if (lineCount > MANY_LINES) await sql`analyze statement_lines`.execute(ctx.db);
   // Grouping, unlike a join, takes linear time whatever the planner believes of the new rows.
   await sql`
     update statement_lines set finding = 'possible_duplicate' where id = any (array(
