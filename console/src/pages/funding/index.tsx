@@ -1,5 +1,6 @@
 import type { ConsolePage } from '../../layout/pages';
 import { Deposits } from './Deposits';
+import { HouseAccounts } from './HouseAccounts';
 import { Withdrawals } from './Withdrawals';
 
 export const fundingPages: ConsolePage[] = [
@@ -8,5 +9,10 @@ export const fundingPages: ConsolePage[] = [
     path: '/withdrawals',
     component: Withdrawals,
     sidebar: { section: 'Money', label: 'Withdrawals' },
+  },
+  {
+    path: '/house-accounts',
+    component: HouseAccounts,
+    sidebar: { section: 'Admin', label: 'Our bank accounts' },
   },
 ];
