@@ -2,7 +2,6 @@ import { REGIONS } from '@wealth/domain/regions';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, ProgressBar, Screen } from '../../components/ui';
-import { useDismissKey } from '../../hooks/useDismissKey';
 import { useForm } from '../../hooks/useForm';
 import type { ScreenProps } from '../../navigation/types';
 import type { Reply } from '../../services/api/client';
@@ -29,7 +28,6 @@ function LinkStep({ challengeId, otpauthUri, onBack, onSignIn }: LinkStepProps) 
   const { t } = useTranslation();
   const form = useForm('verifyCode', { challengeId, code: '' });
   const [account, setAccount] = useState<Reply<'verifyCode'>>();
-  useDismissKey(true, account ? () => undefined : onBack);
 
   async function verify(): Promise<void> {
     const made = await form.submit({ onFailure: ({ code }) => code === 'sign_up_failed' });

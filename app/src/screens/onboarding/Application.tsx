@@ -1,4 +1,3 @@
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import type { KycSubmission } from '@wealth/domain/api/identity';
 import {
   birthDateProblem,
@@ -8,11 +7,10 @@ import {
 import { RISK_QUESTIONS } from '@wealth/domain/identity/risk';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, ConfirmSheet, ProgressBar, Screen } from '../../components/ui';
+import { Banner, Button, ProgressBar, Screen } from '../../components/ui';
 import { useUser } from '../../context/user';
 import { useForm } from '../../hooks/useForm';
 import { useToday } from '../../hooks/useServerNow';
-import { useAppNavigation } from '../../navigation/actions';
 import type { Reply } from '../../services/api/client';
 import type { PickedFile } from '../../services/device/files';
 import { updateUser } from '../../store/session';
@@ -32,13 +30,11 @@ const FIELDS_OF: Partial<Record<Step, string[]>> = {
 /** The identity check, a step at a time. An earlier submission fills in all that it can. */
 export function Application({ record, riskAnswers }: Reply<'getKyc'>) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { region } = useUser();
   const today = useToday();
   const [step, setStep] = useState<Step>('about');
   const [photo, setPhoto] = useState<PickedFile>();
   const [problem, setProblem] = useState<{ field: string; message: string }>();
-  const [leaving, setLeaving] = useState<NavigationAction>();
 
   const earlier = record?.region === region ? record : undefined;
   const initial: KycSubmission = {
@@ -55,9 +51,6 @@ export function Application({ record, riskAnswers }: Reply<'getKyc'>) {
   const index = STEPS.indexOf(step);
   const question = RISK_QUESTIONS.find((each) => each === step);
   const goBack = () => setStep(STEPS[index - 1] ?? 'about');
-
-  // The system's back gesture turns back a step, and only the first step asks before leaving.
-  usePreventRemove(form.isDirty, ({ data }) => (index > 0 ? goBack() : setLeaving(data.action)));
 
   const problemOf = (key: string) => (problem?.field === key ? problem.message : undefined);
 
@@ -106,6 +99,7 @@ export function Application({ record, riskAnswers }: Reply<'getKyc'>) {
     <Screen
       title={t('onboarding.title')}
       step={step}
+ unsaved={form.isDirty}
       onBack={index > 0 ? goBack : undefined}
       pinned={<ProgressBar label={t('onboarding.progress')} value={(index + 1) / STEPS.length} />}
       footer={
@@ -154,16 +148,6 @@ export function Application({ record, riskAnswers }: Reply<'getKyc'>) {
           onEditAnswers={() => setStep(RISK_QUESTIONS[0])}
         />
       )}
-      <ConfirmSheet
-        destructive
-        isOpen={leaving !== undefined}
-        onClose={() => setLeaving(undefined)}
-        title={t('onboarding.leave.title')}
-        message={t('onboarding.leave.message')}
-        confirmLabel={t('onboarding.leave.confirm')}
-        cancelLabel={t('onboarding.leave.cancel')}
-        onConfirm={() => leaving && navigation.dispatch(leaving)}
-      />
     </Screen>
   );
 }

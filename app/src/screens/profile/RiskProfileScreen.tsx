@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ProgressBar, Screen, Text } from '../../components/ui';
 import { useUser } from '../../context/user';
-import { useDismissKey } from '../../hooks/useDismissKey';
 import { useWrite } from '../../hooks/useWrite';
 import { showToast } from '../../services/toast';
 import { updateUser } from '../../store/session';
@@ -20,7 +19,6 @@ export function RiskProfileScreen() {
   const question = RISK_QUESTIONS[index];
   const isLast = index === RISK_QUESTIONS.length - 1;
   const goBack = () => setIndex(index - 1);
-  useDismissKey(question !== undefined, goBack);
 
   async function next(): Promise<void> {
     if (!isLast) return setIndex(index + 1);

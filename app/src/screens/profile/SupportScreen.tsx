@@ -17,7 +17,7 @@ import {
   TextField,
 } from '../../components/ui';
 import { useTimeZone } from '../../context/user';
-import { useForm } from '../../hooks/useForm';
+import { useForm, type Form } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
 import { showToast } from '../../services/toast';
 
@@ -52,9 +52,10 @@ function Conversation({ subject, message, answer, createdAt, answeredAt }: Suppo
   );
 }
 
-function ContactForm() {
+type Message = { subject: string; message: string };
+
+function ContactForm({ form }: { form: Form<'contactSupport', Message> }) {
   const { t } = useTranslation();
-  const form = useForm('contactSupport', { subject: '', message: '' });
 
   async function send(): Promise<void> {
     if (!(await form.submit())) return;
@@ -79,8 +80,9 @@ function ContactForm() {
 export function SupportScreen() {
   const { t } = useTranslation();
   const support = useRead('getSupport', {});
+  const form = useForm('contactSupport', { subject: '', message: '' });
   return (
-    <Screen title={t('profile.support.title')} read={support}>
+    <Screen title={t('profile.support.title')} read={support} unsaved={form.isDirty}>
       {({ entityName, supportHours, supportEmail, requests }) => (
         <>
           <ListCard>
@@ -89,7 +91,7 @@ export function SupportScreen() {
               <CopyRow label={t('profile.support.email')} value={supportEmail} />
             ) : null}
           </ListCard>
-          <ContactForm />
+          <ContactForm form={form} />
           {requests.length > 0 && (
             <Section title={t('profile.support.history')}>
               {requests.map((request) => (

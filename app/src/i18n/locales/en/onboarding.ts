@@ -123,12 +123,6 @@ export const onboarding = {
     retake: 'Change answers',
     submit: 'Send for review',
   },
-  leave: {
-    title: 'Finish later?',
-    message: 'What you have entered is not saved until you send it.',
-    confirm: 'Leave',
-    cancel: 'Keep going',
-  },
   status: {
     pendingTitle: 'We’re checking your details',
     pendingMessage: 'We’ll email you when it’s done. Meanwhile, you can plan your first goal.',
