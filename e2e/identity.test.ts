@@ -1,5 +1,6 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { idPhoto } from '../backend/test/support/idPhoto';
+import { openPortfolio } from '../backend/test/support/portfolios';
 import { authenticator, browserSuite, fill, press, see } from './support';
 
 const suite = browserSuite({ withStaff: true });
@@ -13,6 +14,9 @@ async function signIn(page, { email, password }) {
   await fill(page, 'Password', password);
   await press(page, 'Sign in');
 }
+
+/** The tests share one staff member, whose codes for this half minute may be used up. */
+const freshCode = (member) => vi.waitFor(member.code, { timeout: 35_000, interval: 500 });
 
 async function scanAuthenticator(page) {
   const key = await page.getByTestId('setup-key').innerText();
@@ -218,7 +222,7 @@ it('signs staff in to the console with a code, saves a setting and signs out', a
   await fill(desk, 'Email', member.email);
   await fill(desk, 'Password', member.password);
   await press(desk, 'Continue');
-  await fill(desk, 'One-time code', member.code());
+  await fill(desk, 'One-time code', await freshCode(member));
   await press(desk, 'Sign in');
 
   await fill(desk, 'US fee after those (US$)', 'free');
@@ -230,4 +234,57 @@ it('signs staff in to the console with a code, saves a setting and signs out', a
   expect((await member.call('getSettings')).usFlatFee).toBe('0.99');
   await press(desk, 'Sign out');
   await see(desk, desk.getByLabel('Password'));
+});
+
+it('acceptance check 10: deletion with a balance is refused, listing the accounts that hold funds', async () => {
+  const who = await suite.investor();
+  for (const name of ['First home', 'School fees']) {
+    await (await openPortfolio(suite.server, who, { name })).deposit('250');
+  }
+  const page = await suite.openApp(who, '/profile');
+  await press(page, 'Delete my data');
+  await press(page, 'Request deletion');
+  await press(page, 'Yes, delete my data');
+
+  await see(page, 'We can’t delete your data yet');
+  const refusal = page.getByRole('alert').filter({ hasText: 'delete your data' });
+  expect(await refusal.innerText()).toMatch(
+    /First home still holds funds\n.*School fees still holds funds/,
+  );
+  expect((await who.call('getMe')).deletionRequestedAt).toBeNull();
+});
+
+it('marks an empty account for deletion, and lets its owner change their mind', async () => {
+  const who = await suite.investor();
+  const page = await suite.openApp(who, '/profile/delete');
+  await see(page, 'On 6 Jan 2032');
+  await press(page, 'Request deletion');
+  await press(page, 'Yes, delete my data');
+  await see(page, 'Deletion requested');
+  await press(page, 'Keep my account');
+  await see(page, 'Your account stays open');
+  expect((await who.call('getMe')).deletionRequestedAt).toBeNull();
+});
+
+it('shows staff in the app their three queues', async () => {
+  await suite.investor({ region: 'HK', kycStatus: 'kyc_pending' });
+  const who = await suite.investor();
+  const { target } = await openPortfolio(suite.server, who);
+  const { reference } = await who.call('createDeposit', { ...target, amount: '1250' });
+
+  const member = await suite.staff();
+  const page = await suite.openApp(null);
+  await signIn(page, member);
+  await fill(page, 'Authenticator code', await freshCode(member));
+  await press(page, 'Verify');
+  await see(page, 'Hong Kong · Passport');
+  await choose(page, 'Deposits');
+  await see(page, reference);
+  await see(page, 'S$1,250.00');
+  await choose(page, 'Withdrawals');
+  await see(page, 'No withdrawals are under way');
+  expect(await page.getByRole('tab').allInnerTexts()).toEqual([
+    expect.stringContaining('Queues'),
+    expect.stringContaining('Profile'),
+  ]);
 });
