@@ -7,6 +7,7 @@ import { isAnyOf } from '../db/queries';
 import { checkAccess } from '../middleware/access';
 import { RECONNECTED } from '../runtime/bus';
 import type { Ctx } from '../runtime/context';
+import { ORDER_UPDATED } from '../services/brokerage/reports';
 import { sessionOfToken } from '../services/identity/sessions';
 import { QUOTES_CHANGED } from '../services/market/quotes';
 import { send, type Audience, type Listener } from './audience';
@@ -128,6 +129,9 @@ export function startStream(ctx: Ctx, server: Server, audience: Audience): () =>
   const subscriptions = [
     ctx.bus.subscribe(QUOTES_CHANGED, (symbols) => audience.quotesChanged(symbols)),
     ctx.bus.subscribe(RECONNECTED, () => audience.quotesChanged()),
+    ctx.bus.subscribe(ORDER_UPDATED, ({ userId, orderId, status }) =>
+      audience.tellUser(userId, { type: 'order', orderId, status }),
+    ),
   ];
 
   return () => {

@@ -2,6 +2,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { isOnTick } from '@wealth/domain/market/ticks';
 import { momentOn, priceAt, SIMULATED } from '../../src/sandbox/market/paths';
 import { closesSince } from '../../src/services/market/closes';
+import { trader as fundedTrader } from '../support/brokerage';
 import { investor, staff } from '../support/people';
 import { startTestServer } from '../support/server';
 
@@ -54,6 +55,17 @@ test('a monthly fund has its next dividend declared, and has paid about its yiel
   });
   expect(nextDividend.exDate).toBe('2027-05-03');
   expect(dividendsPerUnit / quote.price).toBeCloseTo(0.058, 2);
+});
+
+test("an order queued on a Sunday fills at Monday's opening, though the clock moves past it", async () => {
+  const buyer = await fundedTrader(server, { USD: '1000' });
+  const terms = { symbol: 'AAPL', side: 'buy', type: 'market', qty: '1' };
+  await buyer.call('placeOrder', { ...terms, secondFactor: buyer.secondFactor });
+  await server.moveTo('2027-04-13T03:00:00Z');
+  const { points } = await buyer.call('getPriceChart', { symbol: 'AAPL' });
+  const [position] = (await buyer.call('listPositions')).items;
+  expect(points[0].at).toBe('2027-04-12T13:30:00.000Z');
+  expect(Number(position.avgCost)).toBe(Number(points[0].price));
 });
 
 test('the simulated feed is healthy, also after a restart', async () => {

@@ -2,6 +2,7 @@ import { on, once } from 'node:events';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { WebSocket } from 'ws';
 import { SOCKET_CLOSE, SOCKET_PATH } from '@wealth/domain/api/socket';
+import { trader } from '../support/brokerage';
 import { feedQuotes } from '../support/market';
 import { investor } from '../support/people';
 import { startTestServer } from '../support/server';
@@ -55,9 +56,30 @@ test('a socket is closed without a session, outside the regions, or on nonsense'
 
 test('signing out ends the socket', async () => {
   await feedQuotes(server, { D05: '50' });
-  const trader = await investor(server);
-  const line = await connect(signIn(trader), watch('D05'));
+  const leaver = await investor(server);
+  const line = await connect(signIn(leaver), watch('D05'));
   await line.next();
-  await trader.call('signOut');
+  await leaver.call('signOut');
   expect(await line.closed).toBe(SOCKET_CLOSE.signedOut);
+});
+
+test("two quotes in one call each fill their size, and only the order's owner hears of it", async () => {
+  await feedQuotes(server, { U11: '31', O39: '20' });
+  const buyer = await trader(server, { SGD: '10000' });
+  const { secondFactor } = buyer;
+  const terms = { symbol: 'U11', side: 'buy', type: 'limit', qty: '200', limitPrice: '30' };
+  const { id } = await buyer.call('placeOrder', { ...terms, secondFactor });
+  const own = await connect(signIn(buyer), watch('O39'));
+  const other = await connect(signIn(await investor(server)), watch('O39'));
+  await Promise.all([own.next(), other.next()]);
+
+  const asOf = server.now();
+  const items = ['30', '29.9'].map((price) => ({ symbol: 'U11', price, asOf, size: '100' }));
+  await server.feed.call('feedQuotes', { items });
+  expect([await own.next(), await own.next()]).toEqual([
+    { type: 'order', orderId: id, status: 'partially_filled' },
+    { type: 'order', orderId: id, status: 'filled' },
+  ]);
+  await feedQuotes(server, { O39: '20.1' });
+  expect(await other.nextPrices()).toEqual(['O39 20.10']);
 });
