@@ -83,7 +83,7 @@ async function creditChunk(ctx: Ctx, accountIds: string[]): Promise<void> {
         status: 'posted',
         amount: cash(net),
         currency,
-        description: tax.gt(0) ? `${symbol}, after ${formatMoney(tax, currency)} tax` : symbol,
+        description: `${symbol} dividend${tax.gt(0) ? `, after ${formatMoney(tax, currency)} tax` : ''}`,
         relatedId: id,
       }),
     ),

@@ -4,12 +4,18 @@ import { lockAccounts } from '../accounts/accounts';
 import { byId, known } from '../funding/accountRules';
 import { move, pocketOf, type Line } from '../ledger/entry';
 import { post } from '../ledger/post';
+import { queueMail } from '../mail/mail';
 import type { Payment, PaymentHook } from '../payments/payments';
 import { finishClosing, reopen } from '../portfolios/lifecycle';
 import { isLeaving, readPortfolios, type PortfolioRow } from '../portfolios/records';
 import { advanceTransactions } from '../transactions/transactions';
 import { scheduleRetries } from './schedule';
 import { reinvestWaiting } from './settings';
+
+const FAILED_PAYOUT_MAIL = {
+  subject: 'Your income payout did not arrive',
+  text: 'Your bank did not accept an income payout. The money is safe in your portfolio. Open the app to see why, and to send it again or choose another bank account.',
+};
 
 function linesFor({ status, currency: asset, amount }: Payment, portfolioId: string): Line[] {
   const [waiting, held] = [pocketOf(portfolioId, 'income'), pocketOf(portfolioId, 'income_held')];
@@ -57,6 +63,7 @@ export const bookPayouts: PaymentHook = async (ctx, payments) => {
     update portfolios p set failed_payout_id = o.id from payouts o
     where o.id = any(${ids}) and p.id = o.portfolio_id
   `.execute(ctx.db);
+  for (const { userId } of portfolios) await queueMail(ctx, userId, FAILED_PAYOUT_MAIL);
   await reopen(ctx, portfolios.filter(isLeaving), 'closing');
   const stillPays = (each: PortfolioRow): boolean =>
     each.payoutMode === 'payout' || isLeaving(each);

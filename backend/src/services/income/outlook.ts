@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Income } from '@wealth/domain/api/income';
-import { addMonths, startOfMonth } from '@wealth/domain/days';
+import { addMonths, endOfMonth, startOfMonth } from '@wealth/domain/days';
 import {
   estimateDividends,
   firstPayable,
@@ -111,7 +111,9 @@ async function calendarOf(
       net,
     });
     const known = [{ date: today, net: waiting }, ...declared];
-    return incomeCalendar(nextPayoutDay(region, today), known.map(sent), estimated.map(sent));
+    // An estimate's day is a guess, so it does not get to catch its own month's payout.
+    const guessed = estimated.map(({ date, net }) => ({ date: endOfMonth(date), net }));
+    return incomeCalendar(nextPayoutDay(region, today), known.map(sent), guessed.map(sent));
   }
   const received = await dividendsOf(ctx, id)
     .where('a.payDate', '>=', startOfMonth(today))

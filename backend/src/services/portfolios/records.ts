@@ -10,6 +10,8 @@ export type PortfolioRow = Selectable<Schema['portfolios']> & { region: Region }
 
 /** Small enough that a statement never keeps the database, or an investor's lock, for long. */
 const CHUNK_SIZE = 500;
+/** Chunks in flight on PostgreSQL, so that one is worked out while others are written. */
+const LANES = 3;
 
 export function selectPortfolios(ctx: Ctx) {
   return ctx.db
@@ -64,7 +66,7 @@ export function idsOf(rows: readonly { id: string }[]): string[] {
   return rows.map(({ id }) => id);
 }
 
-export function* chunksOf<Item>(items: readonly Item[]): Generator<Item[]> {
+function* chunksOf<Item>(items: readonly Item[]): Generator<Item[]> {
   for (let start = 0; start < items.length; start += CHUNK_SIZE) {
     yield items.slice(start, start + CHUNK_SIZE);
   }
@@ -80,11 +82,15 @@ export async function inLockedChunks(
   work: (ctx: Ctx, accountIds: string[]) => Promise<void>,
 ): Promise<void> {
   const failures: unknown[] = [];
-  for (const chunk of chunksOf(accountIds)) {
-    await inTransaction(ctx, async (ctx) => {
-      await lockAccounts(ctx, chunk);
-      await work(ctx, chunk);
-    }).catch((error: unknown) => failures.push(error));
+  const chunks = chunksOf(accountIds);
+  async function lane(): Promise<void> {
+    for (const chunk of chunks) {
+      await inTransaction(ctx, async (ctx) => {
+        await lockAccounts(ctx, chunk);
+        await work(ctx, chunk);
+      }).catch((error: unknown) => failures.push(error));
+    }
   }
+  await Promise.all(Array.from({ length: ctx.config.DATABASE_URL ? LANES : 1 }, lane));
   if (failures.length > 0) throw failures[0];
 }

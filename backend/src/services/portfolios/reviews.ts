@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
+import { closeInstant, marketDay } from '@wealth/domain/market/calendar';
 import { ZERO } from '@wealth/domain/money';
 import { planRebalance } from '@wealth/domain/portfolio/dealing';
 import { hasDrifted } from '@wealth/domain/portfolio/drift';
 import { REGION_CODES } from '@wealth/domain/regions';
 import { isAnyOf, rowsAs } from '../../db/queries';
 import type { Ctx } from '../../runtime/context';
-import type { Job } from '../../runtime/jobs';
+import { wake, type Job } from '../../runtime/jobs';
 import { instructRebalances } from './instructions';
 import { readLatestPrices } from './prices';
 import { idsOf, inLockedChunks, selectPortfolios } from './records';
@@ -13,6 +14,7 @@ import { positionsOf, priced } from './stakes';
 import { nextReview, retarget, targetsToday } from './targets';
 
 const DRIFT_PAGE_SIZE = 2000;
+const HOUR_MS = 3_600_000;
 
 /** The quarterly rebalance, and the glide path's monthly step. */
 export const calendarReviewJob: Job = {
@@ -79,25 +81,38 @@ function readIdlePortfolios(ctx: Ctx, afterSeq: number) {
     .execute();
 }
 
-/** After each close, finds the portfolios that have drifted. They rebalance at the following one. */
+type IdlePortfolio = Awaited<ReturnType<typeof readIdlePortfolios>>[number];
+
+/** Singapore's close has just been struck, and New York's of the same day is still to come. */
+function usCloseAhead(now: Date): Date | null {
+  const day = marketDay('SG', now);
+  const sinceClose = now.getTime() - closeInstant('SG', day).getTime();
+  return sinceClose >= 0 && sinceClose < HOUR_MS ? closeInstant('US', day) : null;
+}
+
+/** Once a day's closes are in, finds the portfolios that have drifted. They rebalance at the next. */
 export const driftJob: Job = {
   name: 'drift',
   on: ['closes'],
   async run(ctx) {
-    let page = await readIdlePortfolios(ctx, 0);
-    if (page.length === 0) return;
-    const priceOf = await readLatestPrices(ctx);
-    for (;;) {
-      const drifted = page.filter((portfolio) => {
-        const positions = positionsOf(portfolio, portfolio.balances ?? []);
-        const stakes = priced(positions, portfolio.currency, priceOf);
-        // A few cents cannot be split any better, however far they are from the targets.
-        return stakes && hasDrifted(stakes) && planRebalance(stakes, ZERO).length > 0;
-      });
-      await instructRebalances(ctx, drifted, 'drift');
-      const last = page[DRIFT_PAGE_SIZE - 1];
-      if (!last) return;
-      page = await readIdlePortfolios(ctx, last.seq);
+    const later = usCloseAhead(ctx.clock.now());
+    if (later) return wake(ctx, 'drift', later);
+    for (let afterSeq: number | undefined = 0; afterSeq !== undefined;) {
+      const page: IdlePortfolio[] = await readIdlePortfolios(ctx, afterSeq);
+      await instructRebalances(ctx, await driftedAmong(ctx, page), 'drift');
+      afterSeq = page[DRIFT_PAGE_SIZE - 1]?.seq;
     }
   },
 };
+
+async function driftedAmong(ctx: Ctx, portfolios: IdlePortfolio[]): Promise<IdlePortfolio[]> {
+  if (portfolios.length === 0) return [];
+  const positions = portfolios.map((each) => positionsOf(each, each.balances ?? []));
+  const symbols = new Set(positions.flat().map(({ symbol }) => symbol));
+  const priceOf = await readLatestPrices(ctx, [...symbols]);
+  return portfolios.filter(({ currency }, index) => {
+    const stakes = priced(positions[index] ?? [], currency, priceOf);
+    // A few cents cannot be split any better, however far they are from the targets.
+    return stakes && hasDrifted(stakes) && planRebalance(stakes, ZERO).length > 0;
+  });
+}
