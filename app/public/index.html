@@ -5,12 +5,17 @@
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>%WEB_TITLE%</title>
     <link rel="preload" href="/inter.woff2" as="font" type="font/woff2" crossorigin />
+    <link rel="preload" href="/icons.ttf" as="font" type="font/ttf" crossorigin />
     <style>
       @font-face {
         font-family: Inter;
         font-weight: 100 900;
         font-display: swap;
         src: url(/inter.woff2) format('woff2');
+      }
+      @font-face {
+        font-family: Icons;
+        src: url(/icons.ttf);
       }
       html,
       body,

@@ -15,10 +15,8 @@ self.addEventListener('activate', (event) => {
 self.addEventListener('fetch', (event) => {
   const { request } = event;
   const { pathname } = new URL(request.url);
-  const saved = (path) => caches.match(path, { ignoreVary: true });
-  if (BUILD.files.includes(pathname)) {
-    event.respondWith(saved(pathname).then((response) => response ?? fetch(request)));
-  } else if (request.mode === 'navigate' && !/^\/(api|console|healthz)\b/.test(pathname)) {
-    event.respondWith(fetch(request).catch(() => saved('/index.html')));
-  }
+  const isScreen = request.mode === 'navigate' && !/^\/(api|console|healthz)\b/.test(pathname);
+  if (!isScreen && !BUILD.files.includes(pathname)) return;
+  const saved = () => caches.match(isScreen ? '/index.html' : pathname, { ignoreVary: true });
+  event.respondWith(fetch(request).catch(saved));
 });

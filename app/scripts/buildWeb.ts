@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
-import { appendFileSync, copyFileSync, readdirSync, readFileSync } from 'node:fs';
+import { appendFileSync, copyFileSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { APP_DIR, resolvePackageFile, runExpo } from './expo';
+import { iconFontFor } from './iconFont';
 
 const DIST = path.join(APP_DIR, 'dist');
 const SERVED_FROM_PACKAGES = {
@@ -14,6 +15,14 @@ function filesIn(folder: string, pattern: RegExp): string[] {
   return readdirSync(folder, { recursive: true, encoding: 'utf8' }).filter((name) =>
     pattern.test(name),
   );
+}
+
+function writeIconFont(): void {
+  const sources = ['src', '../domain/src'].flatMap((folder) => {
+    const root = path.join(APP_DIR, folder);
+    return filesIn(root, /\.(tsx?|json)$/).map((name) => readFileSync(path.join(root, name)));
+  });
+  writeFileSync(path.join(DIST, 'icons.ttf'), iconFontFor(sources.join('')));
 }
 
 function listFilesForOffline(): void {
@@ -29,4 +38,5 @@ runExpo(['export', '--platform', 'web', '--output-dir', DIST]);
 for (const [name, source] of Object.entries(SERVED_FROM_PACKAGES)) {
   copyFileSync(resolvePackageFile(source), path.join(DIST, name));
 }
+writeIconFont();
 listFilesForOffline();

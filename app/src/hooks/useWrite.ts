@@ -35,7 +35,8 @@ function perform<Name extends CallName>(name: Name, input: object, options: Send
   const send = (more: object): Promise<Reply<Name>> => {
     const whole = { ...input, ...more } as Input<Name>;
     if (!call.idempotencyKey) return request(name, whole, options);
-    return withIdempotencyKey([name, input], (idempotencyKey) =>
+    // A lost order can use up the free trade, so its retry expects another fee but is the same order.
+    return withIdempotencyKey([name, { ...input, expectedFee: undefined }], (idempotencyKey) =>
       request(name, whole, { ...options, idempotencyKey }),
     );
   };

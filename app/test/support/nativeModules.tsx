@@ -39,3 +39,8 @@ jest.mock('react-native-keychain', () => {
 });
 
 jest.requireActual('@testing-library/react-native').configure({ asyncUtilTimeout: 20_000 });
+
+// Hermes lacks these, so code that a phone would crash on fails here too.
+for (const name of ['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat']) {
+  Reflect.deleteProperty(Intl, name);
+}

@@ -1,9 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
 import { toneColours, type Tone } from '../../constants/theme';
 import { useTheme } from '../../context/theme';
+import { Glyph } from './Glyph';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof Glyph.glyphMap;
 
 interface IconProps {
   name: IconName;
@@ -15,7 +15,7 @@ export function Icon({ name, size = 20, tone = 'subtle' }: IconProps) {
   const { ink } = toneColours(useTheme().colors, tone);
   return (
     <View aria-hidden style={{ width: size, height: size, justifyContent: 'center' }}>
-      <Ionicons name={name} size={size} color={ink} />
+      <Glyph name={name} size={size} color={ink} />
     </View>
   );
 }

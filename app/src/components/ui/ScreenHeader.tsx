@@ -98,7 +98,7 @@ export function ScreenHeader({ title, subtitle, headerRight, onBack, unsaved }: 
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 60, paddingVertical: SPACE.xs },
+  header: { minHeight: 60, paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
   back: { marginLeft: -SPACE.lg, marginRight: -SPACE.xs },
   badge: { minHeight: 44, justifyContent: 'center' },
   actions: { marginRight: -SPACE.md },

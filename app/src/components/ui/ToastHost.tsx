@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { COLUMN, CORNER, SPACE } from '../../constants/theme';
 import { themedStyles } from '../../context/theme';
+import { useConnection } from '../../store/connection';
 import { NOTICE_ICONS } from './Banner';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -11,7 +12,7 @@ import { Text } from './Text';
 function ToastCard({ tone, message }: { tone: keyof typeof NOTICE_ICONS; message?: string }) {
   const styles = useStyles();
   return (
-    <View style={COLUMN}>
+    <View style={[COLUMN, { pointerEvents: 'none' }]}>
       <Row gap="md" role="alert" style={styles.toast}>
         <Icon name={NOTICE_ICONS[tone]} tone={tone} />
         <Text>{message}</Text>
@@ -29,7 +30,9 @@ const LOOKS: ToastConfig = {
 
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
-  return <Toast config={LOOKS} topOffset={top + 60} onPress={() => Toast.hide()} />;
+  // Clear of the header, and of the offline notice under it.
+  const offset = useConnection((state) => state.isOnline) ? 64 : 104;
+  return <Toast config={LOOKS} topOffset={top + offset} swipeable={false} />;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -41,6 +44,5 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.raised,
     boxShadow: '0 8px 24px rgba(3, 6, 12, 0.28)',
-    pointerEvents: 'none',
   },
 }));
