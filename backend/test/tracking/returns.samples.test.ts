@@ -86,6 +86,9 @@ const [FIRST, LAST] = ['2007-01-03', '2016-10-12'];
 const within = (rows, column = 'date') =>
   rows.filter((row) => row[column] >= '2006-12-20' && row[column] <= LAST);
 
+/** New York closes on the next morning in Singapore, whose quarters count. */
+const quarterOfClose = (day) => Math.floor(new Date(Date.parse(day) + DAY_MS).getUTCMonth() / 3);
+
 /** The product's rules in floats, one trading day at a time. */
 function byHand(days, closes, sgdPerUsd, dividends, isDepositDay) {
   const units = { SPY: 0, AGG: 0 };
@@ -103,7 +106,7 @@ function byHand(days, closes, sgdPerUsd, dividends, isDepositDay) {
     if (isDepositDay(day)) cash += 1000;
     value = worth('SPY') + worth('AGG') + cash;
 
-    const isNewQuarter = day.slice(5, 7) !== previous.slice(5, 7) && +day.slice(5, 7) % 3 === 1;
+    const isNewQuarter = quarterOfClose(day) !== quarterOfClose(previous);
     const wanted = value * target.SPY - worth('SPY');
     const intoSpy = isNewQuarter || isDrifted ? wanted : Math.min(Math.max(wanted, 0), cash);
     units.SPY += intoSpy / price('SPY');
@@ -155,5 +158,5 @@ it('agrees with an independent calculation over ten years of real prices', async
   expect(
     Math.abs(+figures.breakdown.dividends + +figures.breakdown.tax - expected.netDividends),
   ).toBeLessThan(1);
-  expect(Math.abs(figures.twrPct - expected.twr * 100)).toBeLessThan(0.05);
+  expect(Math.abs(figures.twrPct - expected.twr * 100)).toBeLessThan(0.02);
 });

@@ -73,8 +73,8 @@ export function RecordsScreen({ navigation }: ScreenProps<'Records'>) {
               />
               <ListRow
                 icon="cash-outline"
-                title={t('activity.records.income')}
-                subtitle={t('activity.records.incomeHint')}
+                title={t('income.statement.row')}
+                subtitle={t('income.statement.rowHint')}
                 onPress={() => navigation.navigate('IncomeStatement')}
               />
             </ListCard>

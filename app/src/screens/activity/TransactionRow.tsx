@@ -62,7 +62,7 @@ export function TransactionRow({ transaction, accountName }: TransactionRowProps
           <Chip label={t(`activity.statuses.${status}`)} tone={STATUS_TONES[status]} />
         )
       }
-      onPress={() => navigation.navigate('Transaction', { id })}
+      onPress={() => navigation.navigate(kind === 'payout' ? 'Payout' : 'Transaction', { id })}
     />
   );
 }

@@ -42,7 +42,5 @@ export const activity = {
     more: 'More records',
     export: 'Export all activity',
     exportHint: 'A CSV file for spreadsheets',
-    income: 'Yearly income statement',
-    incomeHint: 'Dividends and the tax withheld',
   },
 } as const;
