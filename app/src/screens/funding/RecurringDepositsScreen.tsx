@@ -30,7 +30,7 @@ import { showToast } from '../../services/toast';
 import { CurrencyChoice, pickCurrency, typedAmount } from './formParts';
 import { TransferInstructions } from './TransferInstructions';
 
-const WEEKDAYS = [1, 2, 3, 4, 5] as const;
+const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri'] as const;
 
 function PlanCard({ plan }: { plan: RecurringDeposit }) {
   const { t } = useTranslation();
@@ -174,8 +174,8 @@ function NewPlan({ target, flexis, onDone }: NewPlanProps) {
         {frequency === 'weekly' ? (
           <ChoiceChips
             label={t('funding.recurring.weekday')}
-            options={WEEKDAYS.map((day) => ({
-              value: String(day),
+            options={WEEKDAYS.map((day, index) => ({
+              value: String(index + 1),
               label: t(`funding.recurring.weekdays.${day}`),
             }))}
             {...form.field('dayOfRun')}

@@ -67,7 +67,7 @@ export const funding = {
     weekday: 'Day of the week',
     monthDay: 'Day of the month',
     monthDayHint: 'From 1 to 31. A shorter month uses its last day.',
-    weekdays: { 1: 'Mon', 2: 'Tue', 3: 'Wed', 4: 'Thu', 5: 'Fri' },
+    weekdays: { mon: 'Mon', tue: 'Tue', wed: 'Wed', thu: 'Thu', fri: 'Fri' },
     source: 'Paid from',
     standingOrder: 'Standing order',
     standingOrderHint: 'You set it up at your bank, with one lasting reference.',
