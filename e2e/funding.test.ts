@@ -35,7 +35,7 @@ it('a deposit repeats the typed amount, gives a reference, and is matched in the
   await see(page, 'We credited what arrived.');
 });
 
-it('a failed withdrawal comes back, and can be sent again', async () => {
+it('a failed withdrawal comes back, and can be sent again or moved', async () => {
   const who = await suite.investor();
   const portfolio = await openPortfolio(suite.server, who, HALVES);
   await portfolio.deposit('1000');
@@ -56,6 +56,13 @@ it('a failed withdrawal comes back, and can be sent again', async () => {
   await press(page, 'Send again');
   await see(page, 'Review withdrawal');
   await see(page, 'US$1,000.00 available');
+
+  await openPortfolio(suite.server, who, { ...HALVES, name: 'Retirement' });
+  await page.goto('/move');
+  await page.getByText('50%', { exact: true }).click();
+  await press(page, 'Confirm move');
+  await see(page, 'Arrives in Retirement');
+  await see(page, 'US$500.00');
 });
 
 it('a bank account is added and verified, and a recurring deposit is set up and paused', async () => {

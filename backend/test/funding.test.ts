@@ -226,3 +226,20 @@ describe('bank accounts', () => {
     expect(await refusalOf('3333333')).toBe('too_many_bank_accounts');
   });
 });
+
+it('a monthly plan on day 31 is due on the last day of shorter months, and does not stick there', async () => {
+  const { owner, target } = await newPortfolio();
+  await owner.call('createRecurringDeposit', {
+    ...target,
+    amount: '100',
+    frequency: 'monthly',
+    dayOfRun: 31,
+  });
+  const nextDue = async () => (await owner.call('listRecurringDeposits')).items[0].nextRunDate;
+  const due = [await nextDue()];
+  for (const month of ['02', '03', '04']) {
+    await server.moveTo(`2027-${month}-02T02:00:00Z`);
+    due.push(await nextDue());
+  }
+  expect(due).toEqual(['2027-01-31', '2027-02-28', '2027-03-31', '2027-04-30']);
+});

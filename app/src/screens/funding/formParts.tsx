@@ -60,6 +60,9 @@ export function AccountChoice({ accounts, direction, ...choice }: AccountChoiceP
     const amount = balances
       .map((each) => formatMoney(each.withdrawable, each.currency))
       .join(' + ');
+    const heldIn = t('funding.heldIn', {
+      currencies: balances.map((each) => each.currency).join(' + '),
+    });
     const standing = lockedUntil
       ? t('funding.lockedUntil', { date: formatDay(lockedUntil) })
       : t('funding.available', { amount });
@@ -67,7 +70,7 @@ export function AccountChoice({ accounts, direction, ...choice }: AccountChoiceP
       value: id,
       label: name,
       icon: ICONS[type],
-      description: (direction === 'in' && noDepositsReason) || standing,
+      description: direction === 'in' ? (noDepositsReason ?? heldIn) : standing,
       disabled: direction === 'in' ? noDepositsReason !== null : !canGive(account),
     };
   });
