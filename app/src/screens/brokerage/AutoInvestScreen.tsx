@@ -2,7 +2,20 @@ import type { AutoInvestPlan } from '@wealth/domain/api/brokerage';
 import { formatDay } from '@wealth/domain/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Card, Chip, ConfirmSheet, DetailRow, EmptyState, PillAction, Row, Screen, Stack, Text } from '../../components/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  Chip,
+  ConfirmSheet,
+  DetailRow,
+  EmptyState,
+  PillAction,
+  Row,
+  Screen,
+  Stack,
+  Text,
+} from '../../components/ui';
 import { useRead } from '../../hooks/useRead';
 import { useWrite } from '../../hooks/useWrite';
 import type { ScreenProps } from '../../navigation/types';
@@ -14,13 +27,19 @@ export function AutoInvestScreen({ navigation }: ScreenProps<'AutoInvest'>) {
     <Screen
       title={t('brokerage.plans.title')}
       read={useRead('listAutoInvestPlans', {})}
-      footer={<Button label={t('brokerage.plans.find')} onPress={() => navigation.navigate('Search')} />}
+      footer={
+        <Button label={t('brokerage.plans.find')} onPress={() => navigation.navigate('Search')} />
+      }
     >
       {({ items }) =>
         items.length > 0 ? (
           items.map((plan) => <PlanCard key={plan.id} plan={plan} />)
         ) : (
-          <EmptyState icon="repeat" title={t('brokerage.plans.none')} message={t('brokerage.plans.noneHint')} />
+          <EmptyState
+            icon="repeat"
+            title={t('brokerage.plans.none')}
+            message={t('brokerage.plans.noneHint')}
+          />
         )
       }
     </Screen>
@@ -43,8 +62,20 @@ function PlanCard({ plan }: { plan: AutoInvestPlan }) {
         </Stack>
         <Chip tone={isActive ? 'gain' : 'subtle'} label={t(`brokerage.plans.statuses.${status}`)} />
       </Row>
-      {isActive && <DetailRow label={t('brokerage.plans.next')} hint={t('brokerage.plans.nextHint')} value={formatDay(plan.nextRunDate)} />}
-      {lastRun?.skipReason && <Banner tone="caution" title={t('brokerage.plans.skipped', { date: formatDay(lastRun.date) })} message={lastRun.skipReason} />}
+      {isActive && (
+        <DetailRow
+          label={t('brokerage.plans.next')}
+          hint={t('brokerage.plans.nextHint')}
+          value={formatDay(plan.nextRunDate)}
+        />
+      )}
+      {lastRun?.skipReason && (
+        <Banner
+          tone="caution"
+          title={t('brokerage.plans.skipped', { date: formatDay(lastRun.date) })}
+          message={lastRun.skipReason}
+        />
+      )}
       <Row>
         <PillAction
           icon={isActive ? 'pause' : 'play'}
@@ -52,7 +83,11 @@ function PlanCard({ plan }: { plan: AutoInvestPlan }) {
           disabled={update.isSending}
           onPress={() => update.send({ id, status: isActive ? 'paused' : 'active' })}
         />
-        <PillAction icon="trash-outline" label={t('brokerage.plans.remove')} onPress={() => setAsking(true)} />
+        <PillAction
+          icon="trash-outline"
+          label={t('brokerage.plans.remove')}
+          onPress={() => setAsking(true)}
+        />
       </Row>
       <ConfirmSheet
         destructive

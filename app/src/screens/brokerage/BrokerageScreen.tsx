@@ -2,7 +2,19 @@ import type { BrokerageAccount, Positions } from '@wealth/domain/api/brokerage';
 import { formatMoney } from '@wealth/domain/format';
 import { dec } from '@wealth/domain/money';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, Card, ChangeChip, DetailRow, ListCard, ListRow, Loaded, Screen, Section, SummaryCard } from '../../components/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  ChangeChip,
+  DetailRow,
+  ListCard,
+  ListRow,
+  Loaded,
+  Screen,
+  Section,
+  SummaryCard,
+} from '../../components/ui';
 import { useMoneyGuard } from '../../hooks/useMoneyGuard';
 import { useRead } from '../../hooks/useRead';
 import { useAppNavigation } from '../../navigation/actions';
@@ -20,7 +32,8 @@ export function BrokerageScreen() {
   const read = useRead('getBrokerage', {});
   const terms = useRead('getBrokerageTerms', {}).data;
   const positions = useRead('listPositions', { include: 'sold' }, { pollMs: REFRESH_MS });
-  const working = useRead('listOrders', { status: 'working' }, { pollMs: REFRESH_MS }).data?.items ?? [];
+  const working =
+    useRead('listOrders', { status: 'working' }, { pollMs: REFRESH_MS }).data?.items ?? [];
   if (isUnopened(read)) return <OpenAccount />;
 
   const seeOrders = () => navigation.navigate('Orders');
@@ -28,14 +41,24 @@ export function BrokerageScreen() {
     <Screen title={t('brokerage.title')} read={read}>
       {(account) => (
         <>
-          {terms?.tradingAvailable === false && <Banner tone="caution" message={t('brokerage.unavailable')} />}
+          {terms?.tradingAvailable === false && (
+            <Banner tone="caution" message={t('brokerage.unavailable')} />
+          )}
           <Loaded read={positions} skeleton={[190]}>
             {({ total }) => <Summary accountId={account.id} total={total} />}
           </Loaded>
-          <Button variant="secondary" icon="search" label={t('brokerage.search')} onPress={() => navigation.navigate('Search')} />
+          <Button
+            variant="secondary"
+            icon="search"
+            label={t('brokerage.search')}
+            onPress={() => navigation.navigate('Search')}
+          />
           <CashSection account={account} />
           {working.length > 0 && (
-            <Section title={t('brokerage.order.open')} action={{ label: t('common.seeAll'), onPress: seeOrders }}>
+            <Section
+              title={t('brokerage.order.open')}
+              action={{ label: t('common.seeAll'), onPress: seeOrders }}
+            >
               <ListCard>
                 {working.slice(0, 5).map((order) => (
                   <OrderRow key={order.id} order={order} />
@@ -46,8 +69,18 @@ export function BrokerageScreen() {
           {positions.data && <PositionList positions={positions.data.items} />}
           <WatchlistSection />
           <ListCard>
-            <ListRow icon="receipt-outline" title={t('brokerage.order.list')} subtitle={t('brokerage.order.listHint')} onPress={seeOrders} />
-            <ListRow icon="repeat" title={t('brokerage.plans.title')} subtitle={t('brokerage.plans.hint')} onPress={() => navigation.navigate('AutoInvest')} />
+            <ListRow
+              icon="receipt-outline"
+              title={t('brokerage.order.list')}
+              subtitle={t('brokerage.order.listHint')}
+              onPress={seeOrders}
+            />
+            <ListRow
+              icon="repeat"
+              title={t('brokerage.plans.title')}
+              subtitle={t('brokerage.plans.hint')}
+              onPress={() => navigation.navigate('AutoInvest')}
+            />
             <ListRow
               icon="time-outline"
               title={t('brokerage.account.activity')}
@@ -72,12 +105,34 @@ function Summary({ accountId, total }: { accountId: string; total: Positions['to
     <SummaryCard
       caption={t('brokerage.account.invested')}
       figure={figureText(value, currency)}
-      change={unrealisedPct && <ChangeChip amount={unrealisedGain} currency={currency} percent={unrealisedPct} />}
-      note={hasRealised ? t('brokerage.position.realisedTotal', { amount: figureText(realisedGain, currency, true) }) : undefined}
+      change={
+        unrealisedPct && (
+          <ChangeChip amount={unrealisedGain} currency={currency} percent={unrealisedPct} />
+        )
+      }
+      note={
+        hasRealised
+          ? t('brokerage.position.realisedTotal', {
+              amount: figureText(realisedGain, currency, true),
+            })
+          : undefined
+      }
       actions={[
-        { label: t('brokerage.account.deposit'), icon: 'add', onPress: guard(() => navigation.navigate('Deposit', { accountId })) },
-        { label: t('brokerage.account.withdraw'), icon: 'arrow-up', onPress: guard(() => navigation.navigate('Withdraw', { accountId })) },
-        { label: t('brokerage.account.convert'), icon: 'swap-horizontal', onPress: guard(() => navigation.navigate('Convert')) },
+        {
+          label: t('brokerage.account.deposit'),
+          icon: 'add',
+          onPress: guard(() => navigation.navigate('Deposit', { accountId })),
+        },
+        {
+          label: t('brokerage.account.withdraw'),
+          icon: 'arrow-up',
+          onPress: guard(() => navigation.navigate('Withdraw', { accountId })),
+        },
+        {
+          label: t('brokerage.account.convert'),
+          icon: 'swap-horizontal',
+          onPress: guard(() => navigation.navigate('Convert')),
+        },
       ]}
     />
   );
@@ -96,13 +151,20 @@ function CashSection({ account }: { account: BrokerageAccount }) {
               key={currency}
               label={t(`brokerage.account.${currency}`)}
               value={formatMoney(available, currency)}
-              hint={held.gt(0) ? t('brokerage.account.held', { amount: formatMoney(held, currency) }) : undefined}
+              hint={
+                held.gt(0)
+                  ? t('brokerage.account.held', { amount: formatMoney(held, currency) })
+                  : undefined
+              }
             />
           );
         })}
         <DetailRow
           label={t('brokerage.account.freeTrades')}
-          value={t('brokerage.account.freeTradeCount', { used: account.freeTradesUsedMonth, left: account.freeTradesRemaining })}
+          value={t('brokerage.account.freeTradeCount', {
+            used: account.freeTradesUsedMonth,
+            left: account.freeTradesRemaining,
+          })}
         />
       </Card>
     </Section>

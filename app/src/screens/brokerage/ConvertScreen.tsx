@@ -4,7 +4,17 @@ import { formatDay, formatMoney, formatPrice } from '@wealth/domain/format';
 import { convertFrom } from '@wealth/domain/funding/currencies';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AmountField, Button, Card, ChoiceChips, DetailRow, Loaded, Screen, Segmented, Stack } from '../../components/ui';
+import {
+  AmountField,
+  Button,
+  Card,
+  ChoiceChips,
+  DetailRow,
+  Loaded,
+  Screen,
+  Segmented,
+  Stack,
+} from '../../components/ui';
 import { useForm } from '../../hooks/useForm';
 import { useRead } from '../../hooks/useRead';
 import { openTab } from '../../navigation/actions';
@@ -20,14 +30,22 @@ export function ConvertScreen({ route, navigation }: ScreenProps<'Convert'>) {
   const [from, setFrom] = useState<TradingCurrency>(route.params?.from === 'USD' ? 'USD' : 'SGD');
   const account = useRead('getBrokerage', {});
   const rate = useRead('getConversionRate', { from });
-  const form = useForm('convertCash', { amount: '' }, ({ amount }) => ({ from, amount, shownRate: rate.data?.rate }));
+  const form = useForm('convertCash', { amount: '' }, ({ amount }) => ({
+    from,
+    amount,
+    shownRate: rate.data?.rate,
+  }));
   if (isUnopened(account)) return <OpenAccount />;
   const amount = typedCash.safeParse(form.values.amount).data ?? '0';
 
   async function submit(): Promise<void> {
     const converted = await form.submit();
     if (!converted) return;
-    showToast(t('brokerage.convert.done', { amount: formatMoney(converted.toAmount, converted.toCurrency) }));
+    showToast(
+      t('brokerage.convert.done', {
+        amount: formatMoney(converted.toAmount, converted.toCurrency),
+      }),
+    );
     if (navigation.canGoBack()) navigation.goBack();
     else openTab('Brokerage');
   }
@@ -36,7 +54,14 @@ export function ConvertScreen({ route, navigation }: ScreenProps<'Convert'>) {
     <Screen
       title={t('brokerage.convert.title')}
       read={account}
-      footer={<Button label={t('brokerage.convert.submit')} busy={form.isSending} disabled={!rate.data} onPress={submit} />}
+      footer={
+        <Button
+          label={t('brokerage.convert.submit')}
+          busy={form.isSending}
+          disabled={!rate.data}
+          onPress={submit}
+        />
+      }
     >
       {(balances) => {
         const { available } = cashIn(balances, from);
@@ -45,7 +70,10 @@ export function ConvertScreen({ route, navigation }: ScreenProps<'Convert'>) {
             <Segmented
               hideLabel
               label={t('brokerage.convert.direction')}
-              options={(['SGD', 'USD'] as const).map((value) => ({ value, label: t(`brokerage.convert.from.${value}`) }))}
+              options={(['SGD', 'USD'] as const).map((value) => ({
+                value,
+                label: t(`brokerage.convert.from.${value}`),
+              }))}
               value={from}
               onChange={setFrom}
             />
@@ -69,9 +97,16 @@ export function ConvertScreen({ route, navigation }: ScreenProps<'Convert'>) {
                   <DetailRow
                     label={t('funding.rate')}
                     hint={t('funding.rateHint', { date: formatDay(shown.rateDate) })}
-                    value={t('brokerage.convert.rate', { from: formatMoney(1, from), to: formatPrice(shown.rate, shown.toCurrency) })}
+                    value={t('brokerage.convert.rate', {
+                      from: formatMoney(1, from),
+                      to: formatPrice(shown.rate, shown.toCurrency),
+                    })}
                   />
-                  <DetailRow strong label={t('brokerage.convert.receive')} value={formatMoney(convertFrom(amount, shown).toAmount, shown.toCurrency)} />
+                  <DetailRow
+                    strong
+                    label={t('brokerage.convert.receive')}
+                    value={formatMoney(convertFrom(amount, shown).toAmount, shown.toCurrency)}
+                  />
                 </Card>
               )}
             </Loaded>

@@ -13,7 +13,14 @@ export function isUnopened(account: Read<unknown>): boolean {
 }
 
 export function ProtectionRow({ terms }: { terms: BrokerageTerms }) {
-  return <ListRow icon="shield-checkmark-outline" iconTone="gain" title={terms.entityName} subtitle={terms.protectionNotice} />;
+  return (
+    <ListRow
+      icon="shield-checkmark-outline"
+      iconTone="gain"
+      title={terms.entityName}
+      subtitle={terms.protectionNotice}
+    />
+  );
 }
 
 /** Stands in for any screen that needs the account, until it is open. */
@@ -25,16 +32,28 @@ export function OpenAccount() {
     <Screen
       title={t('brokerage.title')}
       read={useRead('getBrokerageTerms', {})}
-      footer={<Button label={t('brokerage.intro.open')} busy={open.isSending} onPress={guard(() => open.send({}))} />}
+      footer={
+        <Button
+          label={t('brokerage.intro.open')}
+          busy={open.isSending}
+          onPress={guard(() => open.send({}))}
+        />
+      }
     >
       {(terms) => (
         <>
-          <EmptyState icon="trending-up" title={t('brokerage.intro.title')} message={t('brokerage.intro.message')} />
+          <EmptyState
+            icon="trending-up"
+            title={t('brokerage.intro.title')}
+            message={t('brokerage.intro.message')}
+          />
           <ListCard>
             <ListRow
               icon="gift-outline"
               title={t('brokerage.intro.free', { count: terms.fees.freeUsTradesPerMonth })}
-              subtitle={t('brokerage.intro.flat', { fee: formatMoney(terms.fees.usFlatFee, 'USD') })}
+              subtitle={t('brokerage.intro.flat', {
+                fee: formatMoney(terms.fees.usFlatFee, 'USD'),
+              })}
             />
             <ListRow
               icon="pie-chart-outline"
@@ -44,7 +63,9 @@ export function OpenAccount() {
             <ListRow
               icon="business-outline"
               title={t('brokerage.intro.sg', { pct: formatPercent(SG_FEE_PCT) })}
-              subtitle={t('brokerage.intro.sgHint', { fee: formatMoney(terms.fees.sgMinimumFee, 'SGD') })}
+              subtitle={t('brokerage.intro.sgHint', {
+                fee: formatMoney(terms.fees.sgMinimumFee, 'SGD'),
+              })}
             />
             <ProtectionRow terms={terms} />
           </ListCard>

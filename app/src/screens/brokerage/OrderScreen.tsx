@@ -3,7 +3,22 @@ import { orderTotal } from '@wealth/domain/brokerage/fills';
 import { formatInstant, formatMoney, formatPrice } from '@wealth/domain/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Chip, ConfirmSheet, DetailRow, Divider, IconTile, ListCard, ListRow, ProgressBar, Screen, Section, Stack, Text } from '../../components/ui';
+import {
+  Button,
+  Card,
+  Chip,
+  ConfirmSheet,
+  DetailRow,
+  Divider,
+  IconTile,
+  ListCard,
+  ListRow,
+  ProgressBar,
+  Screen,
+  Section,
+  Stack,
+  Text,
+} from '../../components/ui';
 import { useTimeZone } from '../../context/user';
 import { useDownload } from '../../hooks/useDownload';
 import { useLiveQuote } from '../../hooks/useLiveQuote';
@@ -30,7 +45,11 @@ export function OrderScreen({ route, navigation }: ScreenProps<'Order'>) {
       title={t('brokerage.order.title')}
       read={read}
       footer={(order) =>
-        order.endedAt ? <Button label={t('common.done')} onPress={() => openTab('Brokerage')} /> : <CancelButton order={order} />
+        order.endedAt ? (
+          <Button label={t('common.done')} onPress={() => openTab('Brokerage')} />
+        ) : (
+          <CancelButton order={order} />
+        )
       }
     >
       {(order) => (
@@ -43,7 +62,10 @@ export function OrderScreen({ route, navigation }: ScreenProps<'Order'>) {
                 {order.fills.map((fill) => (
                   <ListRow
                     key={fill.id}
-                    title={t('brokerage.order.filledSoFar', { shares: sharesText(fill.qty), price: formatPrice(fill.price, order.currency) })}
+                    title={t('brokerage.order.filledSoFar', {
+                      shares: sharesText(fill.qty),
+                      price: formatPrice(fill.price, order.currency),
+                    })}
                     subtitle={formatInstant(fill.at, timeZone)}
                     value={formatMoney(fill.amount, order.currency)}
                   />
@@ -53,9 +75,19 @@ export function OrderScreen({ route, navigation }: ScreenProps<'Order'>) {
           )}
           <ListCard>
             {order.fills.length > 0 && (
-              <ListRow icon="document-text-outline" title={t('brokerage.order.confirmation')} subtitle={t('brokerage.order.confirmationHint')} onPress={() => download({ id })} />
+              <ListRow
+                icon="document-text-outline"
+                title={t('brokerage.order.confirmation')}
+                subtitle={t('brokerage.order.confirmationHint')}
+                onPress={() => download({ id })}
+              />
             )}
-            <ListRow icon="trending-up" title={t('brokerage.order.view', { symbol: order.symbol })} subtitle={order.name} onPress={() => navigation.navigate('Instrument', { symbol: order.symbol })} />
+            <ListRow
+              icon="trending-up"
+              title={t('brokerage.order.view', { symbol: order.symbol })}
+              subtitle={order.name}
+              onPress={() => navigation.navigate('Instrument', { symbol: order.symbol })}
+            />
           </ListCard>
         </>
       )}
@@ -69,7 +101,9 @@ function useExplanation(order: OrderDetail): string | null {
   if (order.endedAt) return order.rejectReason;
   if (order.cancelRequestedAt) return t('brokerage.order.cancelling');
   if (order.queuedUntil && new Date(order.queuedUntil) > now) {
-    return t('brokerage.ticket.queues', { time: formatInstant(order.queuedUntil, timeZone, 'weekday') });
+    return t('brokerage.ticket.queues', {
+      time: formatInstant(order.queuedUntil, timeZone, 'weekday'),
+    });
   }
   const waitsForPrice = order.limitPrice && order.status === 'open';
   return t(waitsForPrice ? 'brokerage.order.waitingForPrice' : 'brokerage.order.waitingForTrade');
@@ -79,7 +113,9 @@ function Headline({ order }: { order: OrderDetail }) {
   const { t } = useTranslation();
   const { tone, icon } = STATUS_LOOKS[order.status];
   const explanation = useExplanation(order);
-  const filledShare = order.qty ? Number(order.filledQty) / Number(order.qty) : Number(order.filledAmount) / Number(order.notional);
+  const filledShare = order.qty
+    ? Number(order.filledQty) / Number(order.qty)
+    : Number(order.filledAmount) / Number(order.notional);
   return (
     <Card>
       <Stack align="center" gap="sm" aria-live="polite">
@@ -96,7 +132,9 @@ function Headline({ order }: { order: OrderDetail }) {
           </Text>
         )}
       </Stack>
-      {order.status === 'partially_filled' && <ProgressBar label={t('brokerage.order.progress')} value={filledShare} />}
+      {order.status === 'partially_filled' && (
+        <ProgressBar label={t('brokerage.order.progress')} value={filledShare} />
+      )}
     </Card>
   );
 }
@@ -110,13 +148,34 @@ function Details({ order }: { order: OrderDetail }) {
   return (
     <Card>
       <DetailRow label={t('brokerage.ticket.type')} value={priceTerms(order)} />
-      <DetailRow label={t('brokerage.order.placed')} hint={order.planId ? t('brokerage.order.byPlan') : undefined} value={formatInstant(order.createdAt, timeZone)} />
+      <DetailRow
+        label={t('brokerage.order.placed')}
+        hint={order.planId ? t('brokerage.order.byPlan') : undefined}
+        value={formatInstant(order.createdAt, timeZone)}
+      />
       {!order.endedAt && (
         <>
-          <DetailRow label={t('brokerage.order.expires')} value={formatInstant(order.expiresAt, timeZone)} />
-          {quote && <DetailRow label={t('brokerage.ticket.price.market')} value={formatPrice(quote.price, currency)} />}
-          <DetailRow label={t('brokerage.order.setAside')} value={side === 'buy' ? money(order.held) : sharesText(order.held)} />
-          {!avgFillPrice && <DetailRow label={t('brokerage.fee')} hint={t('brokerage.order.feeIfFilled')} value={money(order.fee)} />}
+          <DetailRow
+            label={t('brokerage.order.expires')}
+            value={formatInstant(order.expiresAt, timeZone)}
+          />
+          {quote && (
+            <DetailRow
+              label={t('brokerage.ticket.price.market')}
+              value={formatPrice(quote.price, currency)}
+            />
+          )}
+          <DetailRow
+            label={t('brokerage.order.setAside')}
+            value={side === 'buy' ? money(order.held) : sharesText(order.held)}
+          />
+          {!avgFillPrice && (
+            <DetailRow
+              label={t('brokerage.fee')}
+              hint={t('brokerage.order.feeIfFilled')}
+              value={money(order.fee)}
+            />
+          )}
         </>
       )}
       {avgFillPrice && (
@@ -124,11 +183,18 @@ function Details({ order }: { order: OrderDetail }) {
           <Divider />
           <DetailRow
             label={t('brokerage.order.traded')}
-            hint={t('brokerage.order.filledSoFar', { shares: sharesText(order.filledQty), price: formatPrice(avgFillPrice, currency) })}
+            hint={t('brokerage.order.filledSoFar', {
+              shares: sharesText(order.filledQty),
+              price: formatPrice(avgFillPrice, currency),
+            })}
             value={money(filledAmount)}
           />
           <DetailRow label={t('brokerage.fee')} value={money(feeCharged)} />
-          <DetailRow strong label={t(`brokerage.order.total.${side}`)} value={money(orderTotal(side, filledAmount, feeCharged))} />
+          <DetailRow
+            strong
+            label={t(`brokerage.order.total.${side}`)}
+            value={money(orderTotal(side, filledAmount, feeCharged))}
+          />
         </>
       )}
     </Card>
@@ -141,7 +207,12 @@ function CancelButton({ order }: { order: OrderDetail }) {
   const cancel = useWrite('cancelOrder');
   return (
     <>
-      <Button variant="secondary" label={t('brokerage.order.cancel')} disabled={order.cancelRequestedAt !== null} onPress={() => setAsking(requireOnline())} />
+      <Button
+        variant="secondary"
+        label={t('brokerage.order.cancel')}
+        disabled={order.cancelRequestedAt !== null}
+        onPress={() => setAsking(requireOnline())}
+      />
       <ConfirmSheet
         destructive
         isOpen={isAsking}

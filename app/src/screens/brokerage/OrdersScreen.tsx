@@ -26,7 +26,10 @@ export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
         <ChoiceChips
           hideLabel
           label={t('brokerage.order.filter')}
-          options={FILTERS.map((value) => ({ value, label: t(`brokerage.order.filters.${value}`) }))}
+          options={FILTERS.map((value) => ({
+            value,
+            label: t(`brokerage.order.filters.${value}`),
+          }))}
           value={filter}
           onChange={setFilter}
         />
@@ -36,7 +39,10 @@ export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
           icon="receipt-outline"
           title={t('brokerage.order.none')}
           message={t('brokerage.order.noneHint')}
-          action={{ label: t('brokerage.plans.find'), onPress: () => navigation.navigate('Search') }}
+          action={{
+            label: t('brokerage.plans.find'),
+            onPress: () => navigation.navigate('Search'),
+          }}
         />
       }
     />

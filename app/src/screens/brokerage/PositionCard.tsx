@@ -29,7 +29,12 @@ export function PositionCard({ symbol }: { symbol: string }) {
         {working.map((order) => (
           <OrderRow key={order.id} order={order} />
         ))}
-        <ListRow icon="repeat" title={t('brokerage.plans.title')} subtitle={t('brokerage.plans.hint')} onPress={guard(() => navigation.navigate('NewAutoInvest', { symbol }))} />
+        <ListRow
+          icon="repeat"
+          title={t('brokerage.plans.title')}
+          subtitle={t('brokerage.plans.hint')}
+          onPress={guard(() => navigation.navigate('NewAutoInvest', { symbol }))}
+        />
       </ListCard>
     </>
   );
@@ -45,19 +50,32 @@ function Figures({ position }: { position: Position }) {
     hint:
       display.currency === currency || display[figure] === null
         ? undefined
-        : t('brokerage.position.converted', { amount: figureText(display[figure], display.currency, true) }),
+        : t('brokerage.position.converted', {
+            amount: figureText(display[figure], display.currency, true),
+          }),
   });
   return (
     <Card>
       <DetailRow
         label={t('brokerage.position.shares')}
         value={formatNumber(qty)}
-        hint={qty === availableQty ? undefined : t('brokerage.position.available', { qty: formatNumber(availableQty) })}
+        hint={
+          qty === availableQty
+            ? undefined
+            : t('brokerage.position.available', { qty: formatNumber(availableQty) })
+        }
       />
       {dec(qty).gt(0) && (
         <>
-          <DetailRow label={t('brokerage.position.value')} value={figureText(live.value, currency)} />
-          <DetailRow label={t('brokerage.position.avgCost')} hint={t('brokerage.position.avgCostHint')} value={formatPrice(avgCost, currency)} />
+          <DetailRow
+            label={t('brokerage.position.value')}
+            value={figureText(live.value, currency)}
+          />
+          <DetailRow
+            label={t('brokerage.position.avgCost')}
+            hint={t('brokerage.position.avgCostHint')}
+            value={formatPrice(avgCost, currency)}
+          />
           <DetailRow label={t('brokerage.position.unrealised')} {...gain('unrealisedGain')} />
         </>
       )}

@@ -24,7 +24,10 @@ function PositionRow({ position }: { position: Position }) {
     <ListRow
       leading={<SymbolTile name={name} />}
       title={symbol}
-      subtitle={t('brokerage.position.summary', { shares: sharesText(qty), price: formatPrice(avgCost, currency) })}
+      subtitle={t('brokerage.position.summary', {
+        shares: sharesText(qty),
+        price: formatPrice(avgCost, currency),
+      })}
       value={figureText(value, currency)}
       detail={
         unrealisedPct && (
@@ -49,7 +52,12 @@ export function PositionList({ positions }: { positions: Position[] }) {
           <PositionRow key={position.symbol} position={position} />
         ))}
         {held.length === 0 && (
-          <ListRow icon="briefcase-outline" title={t('brokerage.position.none')} subtitle={t('brokerage.position.noneHint')} onPress={() => navigation.navigate('Search')} />
+          <ListRow
+            icon="briefcase-outline"
+            title={t('brokerage.position.none')}
+            subtitle={t('brokerage.position.noneHint')}
+            onPress={() => navigation.navigate('Search')}
+          />
         )}
       </ListCard>
     </Section>

@@ -29,10 +29,18 @@ export function TicketFields({ draft, edit, facts, errors }: TicketFieldsProps) 
 
   const sizes =
     sizeBy === 'notional'
-      ? QUICK_AMOUNTS.map((amount) => ({ value: String(amount), label: formatMoney(amount, currency, { whole: true }) }))
-      : QUICK_LOTS.map((lots) => lots * instrument.lotSize).map((qty) => ({ value: String(qty), label: formatNumber(qty) }));
+      ? QUICK_AMOUNTS.map((amount) => ({
+          value: String(amount),
+          label: formatMoney(amount, currency, { whole: true }),
+        }))
+      : QUICK_LOTS.map((lots) => lots * instrument.lotSize).map((qty) => ({
+          value: String(qty),
+          label: formatNumber(qty),
+        }));
   const canSellAll = side === 'sell' && dec(availableQty).gt(0);
-  const quickSizes = canSellAll ? [...sizes.slice(0, 3), { value: SELL_ALL, label: t('brokerage.ticket.sellAll') }] : sizes;
+  const quickSizes = canSellAll
+    ? [...sizes.slice(0, 3), { value: SELL_ALL, label: t('brokerage.ticket.sellAll') }]
+    : sizes;
   const sellsAll = canSellAll && sizeBy === 'qty' && size === wholePosition;
   const available =
     side === 'buy'
@@ -55,16 +63,28 @@ export function TicketFields({ draft, edit, facts, errors }: TicketFieldsProps) 
         <Stack grow>
           <Segmented
             label={t('brokerage.ticket.type')}
-            options={(['market', 'limit'] as const).map((value) => ({ value, label: t(`brokerage.ticket.types.${value}`) }))}
+            options={(['market', 'limit'] as const).map((value) => ({
+              value,
+              label: t(`brokerage.ticket.types.${value}`),
+            }))}
             value={type}
-            onChange={(chosen) => edit({ type: chosen, limitPrice: draft.limitPrice || (quote ? roundToTick(instrument, quote.price).toFixed() : '') })}
+            onChange={(chosen) =>
+              edit({
+                type: chosen,
+                limitPrice:
+                  draft.limitPrice || (quote ? roundToTick(instrument, quote.price).toFixed() : ''),
+              })
+            }
           />
         </Stack>
         {isUs && (
           <Stack grow>
             <Segmented
               label={t('brokerage.ticket.sizeBy')}
-              options={(['notional', 'qty'] as const).map((value) => ({ value, label: t(`brokerage.ticket.sizes.${value}`) }))}
+              options={(['notional', 'qty'] as const).map((value) => ({
+                value,
+                label: t(`brokerage.ticket.sizes.${value}`),
+              }))}
               value={sizeBy}
               onChange={(chosen) => chosen !== sizeBy && edit({ sizeBy: chosen, size: '' })}
             />
@@ -76,7 +96,11 @@ export function TicketFields({ draft, edit, facts, errors }: TicketFieldsProps) 
         label={t(`brokerage.ticket.${sizeBy}`)}
         currency={sizeBy === 'notional' ? currency : undefined}
         placeholder={sizeBy === 'notional' ? '0.00' : '0'}
-        hint={isUs ? available : `${available} ${t('brokerage.ticket.lots', { lot: instrument.lotSize })}`}
+        hint={
+          isUs
+            ? available
+            : `${available} ${t('brokerage.ticket.lots', { lot: instrument.lotSize })}`
+        }
         value={size}
         error={errors.size}
         onChange={(typed) => edit({ size: typed })}
@@ -86,7 +110,9 @@ export function TicketFields({ draft, edit, facts, errors }: TicketFieldsProps) 
         label={t('brokerage.ticket.quick')}
         options={quickSizes}
         value={sellsAll ? SELL_ALL : size}
-        onChange={(chosen) => edit(chosen === SELL_ALL ? { sizeBy: 'qty', size: wholePosition } : { size: chosen })}
+        onChange={(chosen) =>
+          edit(chosen === SELL_ALL ? { sizeBy: 'qty', size: wholePosition } : { size: chosen })
+        }
       />
       {type === 'limit' && (
         <AmountField

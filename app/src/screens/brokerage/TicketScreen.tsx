@@ -35,14 +35,21 @@ export function TicketScreen({ route }: ScreenProps<'Ticket'>) {
   const positions = useRead('listPositions', { include: 'sold' });
   if (isUnopened(account)) return <OpenAccount />;
   if (!instrument.data || !account.data || !terms.data || !positions.data) {
-    return <Screen<unknown> title={symbol} read={[instrument, account, terms, positions].find((read) => !read.data)} />;
+    return (
+      <Screen<unknown>
+        title={symbol}
+        read={[instrument, account, terms, positions].find((read) => !read.data)}
+      />
+    );
   }
   return (
     <Ticket
       instrument={instrument.data}
       account={account.data}
       terms={terms.data}
-      availableQty={positions.data.items.find((each) => each.symbol === symbol)?.availableQty ?? '0'}
+      availableQty={
+        positions.data.items.find((each) => each.symbol === symbol)?.availableQty ?? '0'
+      }
       initialSide={route.params.side === 'sell' ? 'sell' : 'buy'}
     />
   );
@@ -126,7 +133,12 @@ function Ticket({ instrument, account, terms, availableQty, initialSide }: Ticke
           )}
           <MarketStatusLine hours={hours} />
         </Stack>
-        <TicketFields draft={draft} edit={(changes) => setDraft({ ...draft, ...changes })} facts={facts} errors={errors} />
+        <TicketFields
+          draft={draft}
+          edit={(changes) => setDraft({ ...draft, ...changes })}
+          facts={facts}
+          errors={errors}
+        />
         {summary}
       </Stack>
     </Screen>
@@ -134,7 +146,13 @@ function Ticket({ instrument, account, terms, availableQty, initialSide }: Ticke
 }
 
 /** Offers the quickest way to the missing cash. */
-function Shortfall({ plan: { shortfall, currency }, account }: { plan: OrderPlan; account: BrokerageAccount }) {
+function Shortfall({
+  plan: { shortfall, currency },
+  account,
+}: {
+  plan: OrderPlan;
+  account: BrokerageAccount;
+}) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   if (!shortfall) return null;
@@ -146,8 +164,14 @@ function Shortfall({ plan: { shortfall, currency }, account }: { plan: OrderPlan
       message={t('brokerage.ticket.shortfall', { amount: formatMoney(shortfall, currency) })}
       action={
         dec(cashIn(account, from).available).gt(0)
-          ? { label: t('brokerage.account.convert'), onPress: () => navigation.navigate('Convert', { from }) }
-          : { label: t('brokerage.account.deposit'), onPress: () => navigation.navigate('Deposit', { accountId: account.id }) }
+          ? {
+              label: t('brokerage.account.convert'),
+              onPress: () => navigation.navigate('Convert', { from }),
+            }
+          : {
+              label: t('brokerage.account.deposit'),
+              onPress: () => navigation.navigate('Deposit', { accountId: account.id }),
+            }
       }
     />
   );

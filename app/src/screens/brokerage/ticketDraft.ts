@@ -1,5 +1,10 @@
 import { orderRequest, type OrderRequest } from '@wealth/domain/api/brokerage';
-import { planOrder, tradablePrice, type OrderFacts, type OrderPlan } from '@wealth/domain/brokerage/planOrder';
+import {
+  planOrder,
+  tradablePrice,
+  type OrderFacts,
+  type OrderPlan,
+} from '@wealth/domain/brokerage/planOrder';
 import { Refusal } from '@wealth/domain/refusal';
 
 /** The ticket as typed. */

@@ -1,4 +1,9 @@
-import type { AutoInvestPlan, BrokerageAccount, Order, TradingCurrency } from '@wealth/domain/api/brokerage';
+import type {
+  AutoInvestPlan,
+  BrokerageAccount,
+  Order,
+  TradingCurrency,
+} from '@wealth/domain/api/brokerage';
 import { formatMoney, formatNumber, formatPrice } from '@wealth/domain/format';
 import { t } from 'i18next';
 
@@ -10,7 +15,9 @@ export function figureText(amount: string | null, currency: string, signed = fal
   return amount === null ? t('brokerage.noFigure') : formatMoney(amount, currency, { signed });
 }
 
-export function orderTitle(order: Pick<Order, 'side' | 'symbol' | 'qty' | 'currency'> & { notional?: string | null }): string {
+export function orderTitle(
+  order: Pick<Order, 'side' | 'symbol' | 'qty' | 'currency'> & { notional?: string | null },
+): string {
   const { symbol, qty, notional, currency } = order;
   const side = t(`brokerage.sides.${order.side}`);
   return qty
@@ -18,19 +25,41 @@ export function orderTitle(order: Pick<Order, 'side' | 'symbol' | 'qty' | 'curre
     : t('brokerage.order.byAmount', { side, symbol, amount: formatMoney(notional ?? 0, currency) });
 }
 
-export function priceTerms({ limitPrice, currency }: { limitPrice?: string | null; currency: string }): string {
+export function priceTerms({
+  limitPrice,
+  currency,
+}: {
+  limitPrice?: string | null;
+  currency: string;
+}): string {
   return limitPrice
     ? t('brokerage.order.atLimit', { price: formatPrice(limitPrice, currency) })
     : t('brokerage.order.atMarket');
 }
 
-export function scheduleText(plan: Pick<AutoInvestPlan, 'amount' | 'frequency' | 'dayOfRun'>, currency: string): string {
-  const { frequency, dayOfRun } = plan;
-  const day = frequency === 'weekly' ? t(`brokerage.plans.weekdays.${dayOfRun as 1}`) : dayOfRun;
-  return t(`brokerage.plans.schedule.${frequency}`, { amount: formatMoney(plan.amount, currency), day });
+const WEEKDAYS = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
+
+/** 1 is Monday. */
+export function weekdayName(day: number): string {
+  return t(`brokerage.plans.weekdays.${WEEKDAYS[day - 1] ?? 'mon'}`);
 }
 
-export function cashIn(account: BrokerageAccount, currency: TradingCurrency): { total: string; available: string } {
+export function scheduleText(
+  plan: Pick<AutoInvestPlan, 'amount' | 'frequency' | 'dayOfRun'>,
+  currency: string,
+): string {
+  const { frequency, dayOfRun } = plan;
+  const day = frequency === 'weekly' ? weekdayName(dayOfRun) : dayOfRun;
+  return t(`brokerage.plans.schedule.${frequency}`, {
+    amount: formatMoney(plan.amount, currency),
+    day,
+  });
+}
+
+export function cashIn(
+  account: BrokerageAccount,
+  currency: TradingCurrency,
+): { total: string; available: string } {
   return currency === 'USD'
     ? { total: account.cashUsd, available: account.availableUsd }
     : { total: account.cashSgd, available: account.availableSgd };

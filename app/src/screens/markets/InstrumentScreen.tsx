@@ -9,6 +9,7 @@ import { useAppNavigation } from '../../navigation/actions';
 import type { ScreenProps } from '../../navigation/types';
 import { showToast } from '../../services/toast';
 import { useConnection } from '../../store/connection';
+import { PositionCard } from '../brokerage/PositionCard';
 import { About, KeyFigures } from './InstrumentFacts';
 import { PriceCard } from './PriceCard';
 
@@ -29,6 +30,7 @@ export function InstrumentScreen({ route }: ScreenProps<'Instrument'>) {
       {(instrument) => (
         <>
           <PriceCard instrument={instrument} />
+          <PositionCard symbol={symbol} />
           <KeyFigures instrument={instrument} />
           <About instrument={instrument} />
         </>
