@@ -63,6 +63,7 @@ test("a day's banking: money in, money out, and the books agree", async () => {
   await see(page, 'Announced: S$250.00');
   await look(page, 'decision');
   await press(page, 'Credit');
+  await rowWith(page, 'GIRO').waitFor({ state: 'detached' });
   await rowWith(page, 'Savings').getByRole('button', { name: 'Decide' }).press('Enter');
   await see(page, 'Keep in suspense');
   await page.keyboard.press('Enter');
