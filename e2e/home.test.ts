@@ -31,11 +31,14 @@ it('explains a return, lists the activity and saves a statement', async () => {
   for (const price of [100, 104, 110]) await strikeCloses(server, everyFundAt(price));
   await portfolio.deposit('2000');
 
-  const page = await suite.openApp(owner);
+  const page = await suite.openApp(owner, '/', { colorScheme: 'light' });
   await see(page, 'S$13,000.00');
   await see(page, '+S$1,000.00 (+8.33%)');
   await page.getByRole('radio', { name: '1M' }).click();
   await see(page, 'Past month');
+  await page.getByLabel(/^Value went from/).hover({ position: { x: 190, y: 60 } });
+  await see(page, '8 Jan 2027');
+  await see(page, 'S$10,400.00');
   await screenshot(page, 'home', { whole: true });
 
   await press(page, 'How your return adds up');

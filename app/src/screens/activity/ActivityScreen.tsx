@@ -9,7 +9,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { TransactionRow } from './TransactionRow';
 import { useAccountNames } from './useAccountNames';
 
-const FILTERS = ['all', 'deposit', 'withdrawal', 'dividend', 'trade'] as const;
+const FILTERS = ['all', 'deposit', 'withdrawal', 'dividend'] as const;
 
 export function ActivityScreen({ route, navigation }: ScreenProps<'Activity'>) {
   const targetId = route.params?.targetId;

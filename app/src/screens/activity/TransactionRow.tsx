@@ -3,7 +3,7 @@ import type { Transaction } from '@wealth/domain/api/transactions';
 import { dayIn } from '@wealth/domain/days';
 import { formatDay, formatMoney } from '@wealth/domain/format';
 import { dec } from '@wealth/domain/money';
-import { Chip, ListRow, type IconName } from '../../components/ui';
+import { Chip, ListRow, Text, type IconName } from '../../components/ui';
 import { useTimeZone } from '../../context/user';
 import { useAppNavigation } from '../../navigation/actions';
 
@@ -45,6 +45,7 @@ export function TransactionRow({ transaction, accountName }: TransactionRowProps
   const navigation = useAppNavigation();
   const day = formatDay(dayIn(createdAt, useTimeZone()), 'short');
   const { icon, sign } = KINDS[kind];
+  const headline = kind === 'trade' ? description : null;
   const isUnmoved = status === 'pending' || status === 'failed' || status === 'cancelled';
   const direction = isUnmoved ? 0 : sign;
   const tone = direction > 0 ? 'gain' : 'plain';
@@ -53,8 +54,19 @@ export function TransactionRow({ transaction, accountName }: TransactionRowProps
     <ListRow
       icon={icon}
       iconTone={direction > 0 ? 'gain' : 'action'}
-      title={description ?? t(`activity.kinds.${kind}`)}
-      subtitle={accountName ? `${day} · ${accountName}` : day}
+      title={headline ?? t(`activity.kinds.${kind}`)}
+      subtitle={
+        <>
+          <Text variant="caption" tone="subtle">
+            {accountName ? `${day} · ${accountName}` : day}
+          </Text>
+          {description && !headline ? (
+            <Text variant="caption" tone="subtle" numberOfLines={2}>
+              {description}
+            </Text>
+          ) : null}
+        </>
+      }
       value={formatMoney(dec(amount).times(direction || 1), currency, { signed: direction !== 0 })}
       valueTone={isUnmoved ? 'subtle' : tone}
       detail={

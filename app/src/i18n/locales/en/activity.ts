@@ -7,7 +7,6 @@ export const activity = {
     deposit: 'Deposits',
     withdrawal: 'Withdrawals',
     dividend: 'Dividends',
-    trade: 'Trades',
   },
   empty: 'No activity yet',
   emptyHint: 'Deposits, withdrawals, dividends and trades will appear here.',

@@ -47,7 +47,7 @@ export const home = {
     simple: 'Return',
     simpleHint: 'What you gained or lost, as a share of all the money you had in.',
     twr: 'Time-weighted',
-    twrHint: 'How the investments did, whenever you paid in or withdrew.',
+    twrHint: 'How the investments did, leaving out the timing of your deposits.',
     mwr: 'Money-weighted',
     mwrHint: 'How your money did, counting how long each deposit was invested.',
     perYear: '{{percent}} a year',
