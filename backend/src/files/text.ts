@@ -13,7 +13,10 @@ export function quoted(value: string): string {
 const SAVE_AS_CSV = 'Open it in a spreadsheet and save it as "CSV UTF-8".';
 
 const UNSUPPORTED: [opening: RegExp, message: string][] = [
-  [/^\xD0\xCF\x11\xE0/, `This is an Excel workbook (.xls), which cannot be read. ${SAVE_AS_CSV}`],
+  [
+    /^\xD0\xCF\p{Cc}\xE0/u,
+    `This is an Excel workbook (.xls), which cannot be read. ${SAVE_AS_CSV}`,
+  ],
   [
     /^PK\p{Cc}/u,
     'This is an Excel workbook (.xlsx) or a zip archive, which cannot be read. Save a workbook as "CSV UTF-8"; unpack an archive.',

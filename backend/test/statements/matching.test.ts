@@ -205,6 +205,12 @@ test('a long import goes on after a restart, and adds each line once', async () 
   expect((await clerk.call('countStatementLines', { statementId: id })).needDecision).toBe(6500);
 });
 
+test("the sandbox's sample statement pays a pending deposit", async () => {
+  const { reference } = await (await saver(server)).announce('123.45');
+  const { lines } = await importFile(server, clerk, await clerk.call('downloadSampleStatement'));
+  expect(lines).toContainEqual(expect.objectContaining({ reference, finding: 'exact' }));
+});
+
 test('investors and staff on a phone cannot reach the banking calls', async () => {
   for (const caller of [await saver(server), await staff(server, { from: 'app' })]) {
     for (const name of [

@@ -61,9 +61,13 @@ export function Queue<Name extends CallName>(props: QueueProps<Name, ItemOf<Name
   const top = useRef<HTMLDivElement>(null);
 
   function turnTo(pages: string[]): void {
-    if (pages.length !== cursors.length) top.current?.scrollIntoView();
     setCursors(pages);
     setTickedKeys(NONE);
+  }
+
+  function showPage(pages: string[]): void {
+    turnTo(pages);
+    top.current?.scrollIntoView();
   }
 
   useEffect(() => {
@@ -143,13 +147,13 @@ export function Queue<Name extends CallName>(props: QueueProps<Name, ItemOf<Name
       {(nextCursor || cursors.length > 0) && (
         <nav className="pager row end" aria-label={`Pages of ${label.toLowerCase()}`}>
           <span className="subtle">Page {cursors.length + 1}</span>
-          <Button disabled={!cursors.length} onClick={() => turnTo(cursors.slice(0, -1))}>
+          <Button disabled={!cursors.length} onClick={() => showPage(cursors.slice(0, -1))}>
             Previous
           </Button>
           <Button
             disabled={!nextCursor}
             busy={read.isPlaceholderData}
-            onClick={() => nextCursor && turnTo([...cursors, nextCursor])}
+            onClick={() => nextCursor && showPage([...cursors, nextCursor])}
           >
             Next
           </Button>
