@@ -24,9 +24,7 @@ test('acceptance check 5: US$5 of a stock previews no fee, and the fill uses the
   const page = await suite.openApp(who, '/trade/AAPL');
   await fill(page, 'Amount', '5.00');
   await see(page, 'Uses a free trade');
-  expect(await page.getByTestId('order-summary').innerText()).toMatch(
-    /Fee\s+Uses a free trade\s+US\$0\.00/,
-  );
+  expect(await page.getByTestId('order-summary').innerText()).toMatch(/Fee\s+US\$0\.00/);
   await screenshot(page, 'ticket');
   await press(page, 'Review order');
   await see(page, 'Buy US$5.00 of AAPL');

@@ -105,6 +105,9 @@ function useExplanation(order: OrderDetail): string | null {
       time: formatInstant(order.queuedUntil, timeZone, 'weekday'),
     });
   }
+  if (order.avgFillPrice) {
+    return t('brokerage.order.waitingForRest', { shares: sharesText(order.filledQty) });
+  }
   const waitsForPrice = order.limitPrice && order.status === 'open';
   return t(waitsForPrice ? 'brokerage.order.waitingForPrice' : 'brokerage.order.waitingForTrade');
 }

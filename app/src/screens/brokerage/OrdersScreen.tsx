@@ -2,13 +2,13 @@ import { dayIn } from '@wealth/domain/days';
 import { formatDay } from '@wealth/domain/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceChips, EmptyState, ListScreen } from '../../components/ui';
+import { Segmented, EmptyState, ListScreen } from '../../components/ui';
 import { useTimeZone } from '../../context/user';
 import { usePagedRead } from '../../hooks/useRead';
 import type { ScreenProps } from '../../navigation/types';
 import { OrderRow } from './OrderRow';
 
-const FILTERS = ['all', 'working', 'filled', 'cancelled', 'rejected'] as const;
+const FILTERS = ['all', 'working', 'filled', 'cancelled'] as const;
 
 export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function OrdersScreen({ navigation }: ScreenProps<'Orders'>) {
       groupOf={(order) => formatDay(dayIn(order.createdAt, timeZone))}
       renderItem={(order) => <OrderRow order={order} />}
       header={
-        <ChoiceChips
+        <Segmented
           hideLabel
           label={t('brokerage.order.filter')}
           options={FILTERS.map((value) => ({
