@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Expo loads this file as CommonJS. */
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 

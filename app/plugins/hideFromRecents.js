@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- Expo loads this file as CommonJS. */
 const { withMainActivity } = require('expo/config-plugins');
 
 const ON_CREATE = /^( *)super\.onCreate\(.*\)$/m;

@@ -4,8 +4,6 @@ import { valueScale } from '../src/components/charts/scale';
 import { ChangeChip, DateField, Slider } from '../src/components/ui';
 import { renderPart } from './support/harness';
 
-jest.mock('@react-native-community/datetimepicker', () => () => null);
-
 it('lets a screen reader step a slider, but not past its end', () => {
   const onChange = jest.fn();
   renderPart(<Slider label="Equity" value={100} valueText="100%" onChange={onChange} />);

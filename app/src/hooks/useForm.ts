@@ -1,3 +1,4 @@
+/* eslint-disable no-redeclare -- The rule mistakes overloads for redeclarations. */
 import type { CallName } from '@wealth/domain/api';
 import { useState } from 'react';
 import type { Reply } from '../services/api/client';

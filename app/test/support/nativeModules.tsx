@@ -44,3 +44,11 @@ jest.requireActual('@testing-library/react-native').configure({ asyncUtilTimeout
 for (const name of ['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat']) {
   Reflect.deleteProperty(Intl, name);
 }
+
+jest.mock('@react-native-community/datetimepicker', () => () => null);
+
+// The fake server streams no quotes, so the socket never opens.
+globalThis.WebSocket = Object.assign(
+  jest.fn(() => ({ readyState: 0, send: jest.fn(), close: jest.fn() })),
+  { OPEN: 1 },
+);
