@@ -2,10 +2,12 @@ import { reloadWatched } from '../store/cache';
 import { usePreferences } from '../store/preferences';
 import { updateUser, useSession } from '../store/session';
 import { request } from './api/client';
+import { startCrashReports } from './crashReports';
 
 export async function refreshPlatform(): Promise<void> {
-  const { mode } = await request('getPlatform', {});
+  const { mode, sentryDsn } = await request('getPlatform', {});
   usePreferences.setState({ isSandbox: mode === 'sandbox' });
+  startCrashReports(sentryDsn);
 }
 
 export async function refreshUser(): Promise<void> {

@@ -22,6 +22,7 @@ const environment = z.object({
   FEED_TOKEN: z.string().optional(),
   SMTP_URL: z.string().optional(),
   MAIL_FROM: z.string().optional(),
+  SENTRY_DSN: z.url().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   SANDBOX_START: instantInput.optional(),
   SANDBOX_DEMO: onOff,

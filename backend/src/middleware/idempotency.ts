@@ -15,7 +15,7 @@ export interface RequestKey {
   fingerprint: string;
 }
 
-/** The second factor is left out of the fingerprint, so that a retry may carry a newer code. */
+/** The second factor and the expected fee are left out of the fingerprint: a retry may carry newer ones. */
 export function requestKey(
   ctx: Ctx,
   request: Request,
@@ -36,7 +36,7 @@ export function requestKey(
     userId,
     key,
     fingerprint: ctx.vault.keyedHash(
-      JSON.stringify([call.path, params, { ...body, secondFactor: null }]),
+      JSON.stringify([call.path, params, { ...body, secondFactor: null, expectedFee: null }]),
     ),
   };
 }

@@ -34,13 +34,14 @@ function singlePageApp(folder: string): Router {
 /** The staff console at `/console` and the phone app's web build everywhere else. */
 export function webApps(config: Config): Router {
   const isSecure = config.PUBLIC_URL?.startsWith('https:');
+  const sentry = config.SENTRY_DSN ? [new URL(config.SENTRY_DSN).origin] : [];
   const directives = {
     // Skia's charts are WebAssembly.
     scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
     styleSrc: ["'self'", "'unsafe-inline'"],
     fontSrc: ["'self'", 'data:'],
     imgSrc: ["'self'", 'data:', 'blob:'],
-    connectSrc: ["'self'", 'blob:', 'data:'],
+    connectSrc: ["'self'", 'blob:', 'data:', ...sentry],
     upgradeInsecureRequests: isSecure ? [] : null,
   };
   return Router()

@@ -5,7 +5,11 @@ import { readSettings, updateSettings } from '../services/settings/settings';
 
 export function platformRoutes(features: () => Feature[]): Routes {
   return {
-    getPlatform: async (ctx) => ({ mode: ctx.config.MODE, now: ctx.clock.now().toISOString() }),
+    getPlatform: async (ctx) => ({
+      mode: ctx.config.MODE,
+      sentryDsn: ctx.config.SENTRY_DSN ?? null,
+      now: ctx.clock.now().toISOString(),
+    }),
     getSettings: (ctx) => readSettings(ctx),
     updateSettings: (ctx, { body }) => updateSettings(ctx, body),
 

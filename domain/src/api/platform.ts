@@ -30,7 +30,7 @@ export const platformCalls = defineCalls({
     path: '/platform',
     summary: 'Whether this server is a sandbox, and its time',
     access: 'public',
-    reply: clock.extend({ mode: z.enum(['sandbox', 'live']) }),
+    reply: clock.extend({ mode: z.enum(['sandbox', 'live']), sentryDsn: z.string().nullable() }),
   },
   getSandboxClock: {
     method: 'GET',
