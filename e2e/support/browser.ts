@@ -1,8 +1,7 @@
-import { existsSync } from 'node:fs';
-import { delimiter, join } from 'node:path';
+import { join } from 'node:path';
 import { chromium } from 'playwright-core';
+import { findChromium } from '../../scripts/findChromium';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const QUIET_FLAGS = [
   '--disable-gpu',
   '--disable-quic',
@@ -14,11 +13,7 @@ const QUIET_FLAGS = [
 
 /** `CHROMIUM`, or the one on PATH, or else Playwright's own. */
 export function launchChromium() {
-  const onPath = process.env.PATH.split(delimiter).flatMap((folder) =>
-    NAMES.map((name) => join(folder, name)),
-  );
-  const executablePath = process.env.CHROMIUM ?? onPath.find((path) => existsSync(path));
-  return chromium.launch({ executablePath, args: QUIET_FLAGS });
+  return chromium.launch({ executablePath: findChromium(), args: QUIET_FLAGS });
 }
 
 /** Saves what the page shows to `screenshots/<name>.png`. `whole` also takes what must be scrolled to. */
