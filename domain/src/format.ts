@@ -91,3 +91,8 @@ export function formatInstant(
   const { day, time } = wallClock(instant, timeZone);
   return `${formatDay(day, style)}, ${time}`;
 }
+
+/** 300 gives "3.00%". */
+export function formatBps(bps: number): string {
+  return formatPercent(dec(bps).div(100));
+}

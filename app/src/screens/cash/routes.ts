@@ -1,12 +1,16 @@
 import type { Routes } from '../../navigation/types';
-import { UnbuiltScreen } from '../../navigation/UnbuiltScreen';
+import { CashAccountScreen } from './CashAccountScreen';
+import { CashScreen } from './CashScreen';
+import { CreateGuaranteedScreen } from './CreateGuaranteedScreen';
 
 export type CashParams = {
   Cash: undefined;
+  CreateGuaranteed: undefined;
   CashAccount: { id: string };
 };
 
 export const cashRoutes: Routes<CashParams> = {
-  Cash: { path: 'cash', access: 'investor', screen: UnbuiltScreen },
-  CashAccount: { path: 'cash/:id', access: 'investor', screen: UnbuiltScreen },
+  Cash: { path: 'cash', access: 'investor', screen: CashScreen },
+  CreateGuaranteed: { path: 'cash/new', access: 'investor', screen: CreateGuaranteedScreen },
+  CashAccount: { path: 'cash/:id', access: 'investor', screen: CashAccountScreen },
 };
