@@ -8,6 +8,7 @@ import type { Ctx } from '../runtime/context';
 import { createLogger } from '../runtime/logger';
 import { createVault } from '../runtime/vault';
 import { openSandboxClock, type MovableClock } from '../sandbox/clock';
+import { planNewSandbox } from '../sandbox/demo/plan';
 import { readSecretKey } from './secretKey';
 
 export interface OpenOptions {
@@ -43,9 +44,10 @@ export async function openContext(config: Config, options: OpenOptions = {}): Pr
       );
     }
     const bus = await openBus(config.DATABASE_URL, log);
-    const start = new Date(config.SANDBOX_START ?? Date.now());
     const sandboxClock =
-      config.MODE === 'sandbox' ? await openSandboxClock(db, bus, start, options.realTime) : null;
+      config.MODE === 'sandbox'
+        ? await openSandboxClock(db, bus, await planNewSandbox(db, config), options.realTime)
+        : null;
     return {
       ctx: { db, config, log, vault, bus, clock: sandboxClock ?? { now: () => new Date() } },
       sandboxClock,

@@ -7,6 +7,7 @@ import type { Ctx } from '../runtime/context';
 import type { Feature, Wiring } from '../runtime/feature';
 import { createJobRunner, type JobRunner } from '../runtime/jobRunner';
 import { clockRoutes } from '../sandbox/clockRoutes';
+import { makeDemo } from '../sandbox/demo/makeDemo';
 import { FEATURES } from './features';
 import { createHttpApp } from './httpApp';
 import { openContext, type OpenOptions } from './openContext';
@@ -22,9 +23,14 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+interface StartOptions extends OpenOptions {
+  /** Tells the operator how a long first start is going. */
+  report?: (line: string) => void;
+}
+
 export async function startServer(
   config: Config,
-  options: OpenOptions = {},
+  { report = console.log, ...options }: StartOptions = {},
 ): Promise<RunningServer> {
   const { ctx, sandboxClock, close } = await openContext(config, options);
   const wiring: Wiring = { ctx, features: () => features, settle: () => runner.settle() };
@@ -53,6 +59,7 @@ export async function startServer(
 
   try {
     for (const feature of features) await feature.prepare?.(ctx);
+    if (sandboxClock) await makeDemo(ctx, { clock: sandboxClock, runner, report });
     await runner.settle().catch((err: unknown) => ctx.log.warn({ err }, 'Not every job could run'));
     for (const feature of features)
       if (feature.start) featureStops.push(await feature.start(ctx, server));
