@@ -43,14 +43,19 @@ it('goes from pending to rejected with a reason, and after resubmission to appro
   expect(first).toMatchObject({ legalName: 'Zoë O’Test 陈', dob: '2009-01-06', idLast4: '567D' });
 
   await reviewer.call('rejectKyc', { id: first.id, reason: 'Too dark.' });
-  expect((await person.call('getKyc')).record).toMatchObject({ status: 'rejected', reason: 'Too dark.' });
+  expect((await person.call('getKyc')).record).toMatchObject({
+    status: 'rejected',
+    reason: 'Too dark.',
+  });
   await person.call('submitKyc', submission);
   expect(await reviewer.refusal('approveKyc', { id: first.id })).toMatchObject({ status: 409 });
   expect((await person.call('getMe')).kycStatus).toBe('kyc_pending');
 
   const { id, earlierReason } = await checkOf(person);
   expect(earlierReason).toBe('Too dark.');
-  expect(await reviewer.refusal('approveKyc', { id, idNumber: 'T1234567J' })).toMatchObject({ field: 'idNumber' });
+  expect(await reviewer.refusal('approveKyc', { id, idNumber: 'T1234567J' })).toMatchObject({
+    field: 'idNumber',
+  });
   await reviewer.call('approveKyc', { id, idNumber: 'S 1234567 D' });
   expect((await person.call('getMe')).kycStatus).toBe('approved');
 });
@@ -63,7 +68,9 @@ it('lets only one of two reviewers decide', async () => {
     reviewer.send('rejectKyc', { id, reason: 'No.' }),
   ]);
   expect([approval.status, rejection.status].sort()).toEqual([200, 409]);
-  expect((await person.call('getMe')).kycStatus).toBe(approval.status === 200 ? 'approved' : 'rejected');
+  expect((await person.call('getMe')).kycStatus).toBe(
+    approval.status === 200 ? 'approved' : 'rejected',
+  );
 });
 
 it('warns the reviewer when another account gave the same ID number', async () => {
@@ -103,23 +110,34 @@ it('refuses bad details and files by their field, and changes nothing', async ()
   expect(await person.call('getKyc')).toEqual({ record: null, riskAnswers: null });
 });
 
-it.each(['jpeg', 'png', 'webp'])('keeps a %s photo upright, without metadata and encrypted, and logs each view', async (format) => {
-  const person = await newcomer();
-  const bytes = await sharp(submission.file.bytes).keepMetadata().toFormat(format).toBuffer();
-  expect(bytes.includes('CameraMaker')).toBe(true);
-  await person.call('submitKyc', { ...submission, ...file(bytes) });
-  const { id } = await checkOf(person);
+it.each(['jpeg', 'png', 'webp'])(
+  'keeps a %s photo upright, without metadata and encrypted, and logs each view',
+  async (format) => {
+    const person = await newcomer();
+    const bytes = await sharp(submission.file.bytes).keepMetadata().toFormat(format).toBuffer();
+    expect(bytes.includes('CameraMaker')).toBe(true);
+    await person.call('submitKyc', { ...submission, ...file(bytes) });
+    const { id } = await checkOf(person);
 
-  const photo = await reviewer.call('getKycPhoto', { id });
-  expect(await sharp(photo).metadata()).toMatchObject({ format: 'jpeg', width: 640, height: 400 });
-  expect(photo.includes('CameraMaker')).toBe(false);
-  const stored = await server.ctx.db.selectFrom('kycRecords').selectAll().where('id', '=', id).executeTakeFirst();
-  expect(stored.idPhoto.includes(photo.subarray(0, 16))).toBe(false);
-  expect(JSON.stringify(stored)).not.toMatch(/S1234567D/i);
-  expect((await reviewer.call('listAuditLog', { search: id })).items).toMatchObject([
-    { staffEmail: reviewer.email, action: 'View an ID photo' },
-  ]);
-});
+    const photo = await reviewer.call('getKycPhoto', { id });
+    expect(await sharp(photo).metadata()).toMatchObject({
+      format: 'jpeg',
+      width: 640,
+      height: 400,
+    });
+    expect(photo.includes('CameraMaker')).toBe(false);
+    const stored = await server.ctx.db
+      .selectFrom('kycRecords')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst();
+    expect(stored.idPhoto.includes(photo.subarray(0, 16))).toBe(false);
+    expect(JSON.stringify(stored)).not.toMatch(/S1234567D/i);
+    expect((await reviewer.call('listAuditLog', { search: id })).items).toMatchObject([
+      { staffEmail: reviewer.email, action: 'View an ID photo' },
+    ]);
+  },
+);
 
 it('lets a sandbox investor approve their own check once it is sent', async () => {
   const person = await newcomer();

@@ -45,7 +45,9 @@ it('sends by SMTP, once, also when the mail server is busy at first', async () =
     await mailJob(smtpMailer).run(ctx);
   }).finally(smtp.close);
 
-  expect(smtp.received.filter((line) => line.startsWith('RCPT'))).toEqual([`RCPT TO:<${person.email}>`]);
+  expect(smtp.received.filter((line) => line.startsWith('RCPT'))).toEqual([
+    `RCPT TO:<${person.email}>`,
+  ]);
   expect(smtp.received).toEqual(expect.arrayContaining(['Subject: Hello', 'A line.']));
 });
 
@@ -56,17 +58,31 @@ it('mails one address at most three reset links in 15 minutes', async () => {
   expect(items.filter(({ to }) => to === email)).toHaveLength(3);
 });
 
-it("answers a support message once, and shows it only to its writer", async () => {
-  const [person, other, member] = [await investor(server, { region: 'HK' }), await investor(server), await staff(server)];
-  const { id } = await person.call('contactSupport', { subject: 'Fees', message: 'Are there any?' });
-  expect((await member.call('listSupportInbox')).items).toMatchObject([{ id, region: 'HK', email: person.email }]);
+it('answers a support message once, and shows it only to its writer', async () => {
+  const [person, other, member] = [
+    await investor(server, { region: 'HK' }),
+    await investor(server),
+    await staff(server),
+  ];
+  const { id } = await person.call('contactSupport', {
+    subject: 'Fees',
+    message: 'Are there any?',
+  });
+  expect((await member.call('listSupportInbox')).items).toMatchObject([
+    { id, region: 'HK', email: person.email },
+  ]);
   await member.call('answerSupportRequest', { id, answer: 'None on portfolios.' });
-  expect(await member.refusal('answerSupportRequest', { id, answer: 'Yes.' })).toMatchObject({ status: 409 });
+  expect(await member.refusal('answerSupportRequest', { id, answer: 'Yes.' })).toMatchObject({
+    status: 409,
+  });
 
   expect(await person.call('getSupport')).toMatchObject({
     entityName: expect.stringContaining('Hong Kong'),
     requests: [{ id, answer: 'None on portfolios.' }],
   });
   expect((await other.call('getSupport')).requests).toEqual([]);
-  expect((await member.call('listSandboxMail')).items[0]).toMatchObject({ to: person.email, subject: 'Support has answered' });
+  expect((await member.call('listSandboxMail')).items[0]).toMatchObject({
+    to: person.email,
+    subject: 'Support has answered',
+  });
 });

@@ -16,7 +16,10 @@ it('lets staff in the phone app read the queue, but neither decide nor see a pho
   const onPhone = await staff(server, { from: 'app' });
   const [{ id }] = (await onPhone.call('listKycChecks')).items;
   for (const name of ['approveKyc', 'getKycPhoto']) {
-    expect(await onPhone.refusal(name, { id })).toMatchObject({ status: 403, code: 'console_only' });
+    expect(await onPhone.refusal(name, { id })).toMatchObject({
+      status: 403,
+      code: 'console_only',
+    });
   }
 });
 
@@ -24,9 +27,15 @@ it('keeps investors out of the console, and its challenges and tokens out of the
   const [person, member] = [await investor(server), await staff(server)];
   expect(await server.anyone.refusal('consoleSignIn', person)).toMatchObject({ status: 403 });
 
-  const { challengeId } = await server.anyone.call('signIn', { ...person, deviceToken: null, region: 'SG' });
+  const { challengeId } = await server.anyone.call('signIn', {
+    ...person,
+    deviceToken: null,
+    region: 'SG',
+  });
   const answer = { challengeId, code: person.code() };
-  expect(await server.anyone.refusal('consoleVerifyCode', answer)).toMatchObject({ code: 'challenge_expired' });
+  expect(await server.anyone.refusal('consoleVerifyCode', answer)).toMatchObject({
+    code: 'challenge_expired',
+  });
 
   const asBearer = server.as({ authorization: `Bearer ${member.headers.cookie.split('=')[1]}` });
   expect(await asBearer.refusal('getConsoleUser')).toMatchObject({ status: 401 });
@@ -34,8 +43,14 @@ it('keeps investors out of the console, and its challenges and tokens out of the
 
 it("gives the console a strict cookie that counts only on the console's own requests", async () => {
   const member = await staff(server);
-  const { challengeId } = await server.anyone.call('consoleSignIn', { email: member.email, password: member.password });
-  const { headers, body } = await server.anyone.send('consoleVerifyCode', { challengeId, code: member.code() });
+  const { challengeId } = await server.anyone.call('consoleSignIn', {
+    email: member.email,
+    password: member.password,
+  });
+  const { headers, body } = await server.anyone.send('consoleVerifyCode', {
+    challengeId,
+    code: member.code(),
+  });
   expect(headers.get('set-cookie')).toMatch(/HttpOnly; SameSite=Strict/);
   expect(body).not.toHaveProperty('token');
 
@@ -46,7 +61,9 @@ it("gives the console a strict cookie that counts only on the console's own requ
     { ...member.headers, 'sec-fetch-site': 'same-site' },
   ];
   for (const headers of fromElsewhere) {
-    expect(await server.as(headers).refusal('updateSettings', change)).toMatchObject({ status: 401 });
+    expect(await server.as(headers).refusal('updateSettings', change)).toMatchObject({
+      status: 401,
+    });
   }
   const preflight = await fetch(`${server.url}/api/staff/settings`, {
     method: 'OPTIONS',
@@ -67,16 +84,25 @@ it('ends a console session after 30 idle minutes', async () => {
 it('shuts out removed staff at once, and can add them again under the same record', async () => {
   const member = await staff(server);
   const { email, password } = member;
-  await expect(addStaff(server.ctx, { email, region: 'SG' })).rejects.toThrow(/already has an account/);
+  await expect(addStaff(server.ctx, { email, region: 'SG' })).rejects.toThrow(
+    /already has an account/,
+  );
   await removeStaff(server.ctx, email);
 
   expect(await member.refusal('getConsoleUser')).toMatchObject({ status: 401 });
-  expect(await server.anyone.refusal('consoleSignIn', { email, password })).toMatchObject({ status: 422 });
+  expect(await server.anyone.refusal('consoleSignIn', { email, password })).toMatchObject({
+    status: 422,
+  });
   expect((await listStaff(server.ctx)).map((each) => each.email)).not.toContain(email);
-  expect((await addStaff(server.ctx, { email, region: 'AU' })).user).toMatchObject({ id: member.user.id, region: 'AU' });
+  expect((await addStaff(server.ctx, { email, region: 'AU' })).user).toMatchObject({
+    id: member.user.id,
+    region: 'AU',
+  });
 
   const person = await investor(server);
-  await expect(addStaff(server.ctx, { email: person.email, region: 'SG' })).rejects.toThrow(/already has/);
+  await expect(addStaff(server.ctx, { email: person.email, region: 'SG' })).rejects.toThrow(
+    /already has/,
+  );
   await expect(removeStaff(server.ctx, person.email)).rejects.toThrow(/not found/);
 });
 
@@ -88,7 +114,9 @@ it('shows codes for demo logins and for nobody else', async () => {
   expect(printed).toHaveLength(2);
   const [, email, password] = /(\S+) {2}password (\S+)/.exec(printed[0]);
   const { challengeId, demoCode } = await server.anyone.call('consoleSignIn', { email, password });
-  expect((await server.anyone.call('consoleVerifyCode', { challengeId, code: demoCode })).role).toBe('staff');
+  expect(
+    (await server.anyone.call('consoleVerifyCode', { challengeId, code: demoCode })).role,
+  ).toBe('staff');
 
   const { user } = await createDemoInvestor(server.ctx);
   const session = await server.anyone.call('signInAsDemo');
@@ -98,6 +126,9 @@ it('shows codes for demo logins and for nobody else', async () => {
 
   const [person, member] = [await investor(server), await staff(server)];
   expect(await person.call('getDemoCode')).toEqual({ code: null });
-  const started = await server.anyone.call('consoleSignIn', { email: member.email, password: member.password });
+  const started = await server.anyone.call('consoleSignIn', {
+    email: member.email,
+    password: member.password,
+  });
   expect(Object.keys(started)).toEqual(['challengeId']);
 });

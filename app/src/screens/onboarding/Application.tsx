@@ -99,7 +99,7 @@ export function Application({ record, riskAnswers }: Reply<'getKyc'>) {
     <Screen
       title={t('onboarding.title')}
       step={step}
- unsaved={form.isDirty}
+      unsaved={form.isDirty}
       onBack={index > 0 ? goBack : undefined}
       pinned={<ProgressBar label={t('onboarding.progress')} value={(index + 1) / STEPS.length} />}
       footer={
