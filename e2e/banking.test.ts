@@ -104,7 +104,7 @@ test("a day's banking: money in, money out, and the books agree", async () => {
   await chooseFile(page, 'evening.xml', statement([...entries, paid], '10833'));
   await press(page, 'Preview');
   await press(page, 'Import 1 new line');
-  await see(page, 'Review');
+  await see(page, page.getByRole('button', { name: 'Review', exact: true }));
   await goTo(page, 'Reconciliation');
   await see(page, rowWith(page, 'SGD').getByText('Agrees'));
 });

@@ -13,7 +13,11 @@ export function countryName(code: string): string {
 
 const OTHER_NAMES: Record<string, string> = { uk: 'GB', usa: 'US', uae: 'AE', turkey: 'TR' };
 
-const plain = (text: string): string => text.normalize('NFD').replace(/[^a-z]/gi, '').toLowerCase();
+const plain = (text: string): string =>
+  text
+    .normalize('NFD')
+    .replace(/[^a-z]/gi, '')
+    .toLowerCase();
 
 /** The codes of the countries that fit what was typed, the best fit first. */
 export function searchCountries(typed: string): string[] {
@@ -21,7 +25,11 @@ export function searchCountries(typed: string): string[] {
   if (!wanted) return [];
   const rank = (code: string): number => {
     const name = plain(countryName(code));
-    const fits = [OTHER_NAMES[wanted] === code || plain(code) === wanted, name.startsWith(wanted), name.includes(wanted)];
+    const fits = [
+      OTHER_NAMES[wanted] === code || plain(code) === wanted,
+      name.startsWith(wanted),
+      name.includes(wanted),
+    ];
     return fits.indexOf(true);
   };
   return Object.keys(COUNTRIES)
