@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, useState } from 'react';
+import { useEffect, useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SLIDE_MS } from '../../constants/theme';
 import { useIsInFront } from '../../hooks/useIsInFront';
@@ -12,6 +12,8 @@ import { Text } from './Text';
 /** A bottom sheet as tall as its content, which is mounted afresh each time it opens. */
 export function Sheet(props: SheetProps) {
   const isOpen = useIsInFront() && props.isOpen;
+  // All sheets are siblings in the portal's host, so their keys must differ.
+  const id = useId();
   const [shown, setShown] = useState({ isOpen: false, isMounted: false, openings: 0 });
   if (isOpen !== shown.isOpen) {
     setShown({ isOpen, isMounted: true, openings: shown.openings + Number(isOpen) });
@@ -26,7 +28,7 @@ export function Sheet(props: SheetProps) {
 
   return shown.isMounted ? (
     <Portal>
-      <SheetPanel key={shown.openings} {...props} isOpen={isOpen} />
+      <SheetPanel key={`${id}${shown.openings}`} {...props} isOpen={isOpen} />
     </Portal>
   ) : null;
 }

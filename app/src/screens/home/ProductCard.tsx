@@ -21,7 +21,7 @@ export const PRODUCT_ICONS = {
   brokerage: 'stats-chart-outline',
 } as const;
 
-const GOAL_ICONS: Record<string, IconName> = {
+export const GOAL_ICONS: Record<string, IconName> = {
   house: 'home-outline',
   education: 'school-outline',
   retirement: 'sunny-outline',
