@@ -1,11 +1,20 @@
 export const goals = {
   title: 'Goals',
   create: 'Create goal',
-  empty: { title: 'What are you saving for?', message: 'Set a target and a date, and we’ll build and look after a portfolio for it.' },
+  empty: {
+    title: 'What are you saving for?',
+    message: 'Set a target and a date, and we’ll build and look after a portfolio for it.',
+  },
   closedGoals: 'Closed',
   unavailable: 'Unavailable',
   progress: '{{percent}}% of {{target}} by {{date}}',
-  status: { draft: 'Not funded yet', closing: 'Closing', closed: 'Closed', onTrack: 'On track', offTrack: 'Off track' },
+  status: {
+    draft: 'Not funded yet',
+    closing: 'Closing',
+    closed: 'Closed',
+    onTrack: 'On track',
+    offTrack: 'Off track',
+  },
   types: {
     core: { name: 'Core', about: 'Your own mix of world equities, bonds and commodities.' },
     income: { name: 'Income', about: 'Bond funds that can pay into your bank every month.' },
@@ -13,7 +22,13 @@ export const goals = {
     thematic: { name: 'Thematic', about: 'Back the trends that you believe in.' },
     custom: { name: 'Custom', about: 'Pick 2 to 10 funds and set their weights.' },
   },
-  categories: { house: 'Home', education: 'Education', retirement: 'Retirement', wealth: 'Wealth', other: 'Other' },
+  categories: {
+    house: 'Home',
+    education: 'Education',
+    retirement: 'Retirement',
+    wealth: 'Wealth',
+    other: 'Other',
+  },
   assets: { equity: 'Equities', bond: 'Bonds', commodity: 'Commodities' },
   form: {
     title: 'New goal',
@@ -50,17 +65,20 @@ export const goals = {
   plan: {
     title: 'Will I get there?',
     chance: '{{chance}}% chance of reaching {{target}} by {{date}}',
-    summary: 'Projected value by {{date}}: {{poor}} in poor markets, {{typical}} in typical ones and {{good}} in good ones.',
+    summary:
+      'Projected value by {{date}}: {{poor}} in poor markets, {{typical}} in typical ones and {{good}} in good ones.',
     poor: 'Poor markets',
     typical: 'Typical markets',
     good: 'Good markets',
     range: 'Poor to good',
     paidIn: 'Paid in',
     target: 'Target',
-    assumptions: 'Assumes {{monthly}} a month and an average year of {{mean}} after fund costs, give or take {{volatility}}, before inflation and tax. One market in ten is worse than “poor”. On track means a chance of {{threshold}}% or more. This is an estimate, not a promise.',
+    assumptions:
+      'Assumes {{monthly}} a month and an average year of {{mean}} after fund costs, give or take {{volatility}}, before inflation and tax. One market in ten is worse than “poor”. On track means a chance of {{threshold}}% or more. This is an estimate, not a promise.',
     countsPending: 'Counts the {{amount}} that you are about to transfer.',
     band: 'This holds {{riskyPct}}% in shares. Your risk profile suggests up to {{suitablePct}}%.',
-    horizon: 'This holds {{riskyPct}}% in shares. With the time left, more than {{suitablePct}}% may not recover from a fall.',
+    horizon:
+      'This holds {{riskyPct}}% in shares. With the time left, more than {{suitablePct}}% may not recover from a fall.',
   },
   fixes: {
     title: 'Get back on track',
@@ -93,13 +111,20 @@ export const goals = {
     neverRebalanced: 'None yet',
     rebalancePending: 'A rebalance books at the next market close.',
     shift: '{{before}} → {{after}}',
-    reasons: { drift: 'An asset drifted more than 5 points', quarter: 'Quarterly review', edit: 'You changed the allocation', glide_path: 'A step on the glide path', staff: 'Started by our team' },
+    reasons: {
+      drift: 'An asset drifted more than 5 points',
+      quarter: 'Quarterly review',
+      edit: 'You changed the allocation',
+      glide_path: 'A step on the glide path',
+      staff: 'Started by our team',
+    },
     dividends: 'Dividends',
     dividendsTotal: '{{amount}} after tax so far',
     manage: 'Manage',
     move: 'Move money',
     close: 'Close portfolio',
-    closeMessage: 'We’ll sell everything at the next market close and pay the proceeds to your bank.',
+    closeMessage:
+      'We’ll sell everything at the next market close and pay the proceeds to your bank.',
     closeTo: 'Pay to',
     sellAll: 'Sell everything',
     needsBank: 'Add and verify a bank account first.',
@@ -108,5 +133,12 @@ export const goals = {
     deleteMessage: 'It holds no money. Its past activity stays in your records.',
     deleteConfirm: 'Delete',
   },
-  fund: { issuer: 'Issuer', holds: 'Holds', cost: 'Cost a year', yield: 'Indicative yield', risk: 'Risk', riskOf: '{{risk}} of 5' },
+  fund: {
+    issuer: 'Issuer',
+    holds: 'Holds',
+    cost: 'Cost a year',
+    yield: 'Indicative yield',
+    risk: 'Risk',
+    riskOf: '{{risk}} of 5',
+  },
 } as const;
