@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
+import { fund } from '../backend/test/support/funding';
 import { feedAction, feedRates } from '../backend/test/support/market';
-import { nextDealingDay, openPortfolio, strikeCloses } from '../backend/test/support/portfolios';
+import { nextDealingDay, strikeCloses } from '../backend/test/support/portfolios';
 import { browserSuite, fill, press, screenshot, see } from './support';
 
 const suite = browserSuite({ withStaff: true });
@@ -22,13 +23,20 @@ test('an Income portfolio is created, earns a distribution, and is paid at the s
   const { server } = suite;
   owner = await suite.investor();
   await feedRates(server, '2027-01-05', { SGD: '1.25' });
-  portfolio = await openPortfolio(server, owner, {
-    name: 'Monthly income',
-    type: 'income',
-    payoutMode: 'payout',
-    payoutBankId: owner.bankAccountId,
-  });
-  await portfolio.deposit('100000');
+  const page = await suite.openApp(owner, '/goals/new');
+  await page.getByRole('radio', { name: /Bond funds/ }).click();
+  await press(page, 'Continue');
+  await fill(page, 'Goal name', 'Monthly income');
+  await fill(page, 'Target amount', '100,000');
+  await fill(page, 'Monthly contribution', '0');
+  await press(page, 'Continue');
+  await page.getByRole('radio', { name: /Pay it to my bank/ }).click();
+  await page.getByRole('radio', { name: /Sandbox Bank/ }).click();
+  await press(page, 'Save');
+  await see(page, 'Not funded yet');
+  [{ portfolio }] = (await owner.call('listGoals')).items;
+  const target = { targetType: 'portfolio', targetId: portfolio.id, currency: 'SGD' };
+  await fund(server, owner, { ...target, amount: '100000' });
   await strikeCloses(server);
   const exDate = await strikeCloses(server);
   await feedAction(server, { symbol: 'MBH', kind: 'dividend', exDate, value: '0.01' });
@@ -46,7 +54,7 @@ test('an Income portfolio is created, earns a distribution, and is paid at the s
   await press(desk, 'Post to all holders');
   await see(desk, 'Credited to 1 account.');
 
-  const page = await suite.openApp(owner, `/portfolios/${portfolio.id}/income`);
+  await page.goto(`/portfolios/${portfolio.id}/income`);
   await see(page, 'Next payout, 1 Feb 2027');
   await see(page, 'S$145.00');
   await screenshot(page, 'income', { whole: true });
