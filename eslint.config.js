@@ -22,6 +22,7 @@ function boundary(workspace, morePatterns = []) {
 export default defineConfig(
   globalIgnores([
     '**/dist',
+    'app/dist-phones',
     '**/.expo',
     '.cache',
     '.data',
