@@ -15,8 +15,9 @@ export const FEATURES = [
   marketFeature,
   cashFeature,
   fundingFeature,
-  brokerageFeature,
+  // After downtime, a split must cancel old orders before the broker can fill them at the new price.
   portfoliosFeature,
+  brokerageFeature,
   incomeFeature,
   bankingFeature,
   trackingFeature,
